@@ -1,0 +1,107 @@
+// Top to bottom: a folder imports only from those after it.
+const LAYERS = [
+  'screens',
+  'board',
+  'toolkit',
+  'actions',
+  'state',
+  'scene',
+  'tools',
+  'controls',
+  'device',
+  'canvas',
+  'strings',
+];
+
+const PLATFORM_PACKAGES = [
+  '@dr.pogodin/*',
+  '@react-native-camera-roll/*',
+  '@react-native-community/*',
+  '@react-native-documents/*',
+  '@sayem314/*',
+  'idb-keyval',
+  'react-dom',
+  'react-native-gesture-handler',
+  'react-native-image-picker',
+  'react-native-mmkv-storage',
+  'react-native-share',
+  'react-native-view-shot',
+  'react-native-vision-camera',
+  'react-native-web',
+];
+
+module.exports = {
+  root: true,
+  extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime', 'prettier'],
+  parserOptions: {ecmaVersion: 'latest'},
+  // No browser globals by default, so shared code cannot reach for the DOM.
+  env: {es2022: true, node: false},
+  globals: Object.fromEntries(
+    [
+      'cancelAnimationFrame',
+      'clearInterval',
+      'clearTimeout',
+      'performance',
+      'requestAnimationFrame',
+      'setInterval',
+      'setTimeout',
+    ].map((name) => [name, 'readonly']),
+  ),
+  ignorePatterns: ['out/', '.next/', 'android/', 'ios/', '!.eslintrc.js'],
+  rules: {
+    'import/no-extraneous-dependencies': ['error', {devDependencies: true}],
+    // The node resolver cannot read package "exports"; the bundlers check those.
+    'import/no-unresolved': ['error', {ignore: ['^[^.]']}],
+    'import/extensions': ['error', 'never', {json: 'always', ttf: 'always'}],
+    'import/prefer-default-export': 'off',
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: LAYERS.slice(1).map((layer, above) => ({
+          target: `./lib/${layer}`,
+          from: LAYERS.slice(0, above + 1).map((name) => `./lib/${name}`),
+        })),
+      },
+    ],
+    'no-await-in-loop': 'off',
+    'no-plusplus': 'off',
+    'no-restricted-syntax': ['error', 'ForInStatement', 'WithStatement'],
+    'react/forbid-prop-types': 'off',
+    'react/jsx-filename-extension': ['error', {extensions: ['.js']}],
+    'react/jsx-props-no-spreading': 'off',
+    'react/no-array-index-key': 'off',
+    'react/require-default-props': 'off',
+  },
+  overrides: [
+    {
+      files: ['lib/**'],
+      excludedFiles: ['lib/device/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            paths: [
+              {
+                name: 'react-native',
+                importNames: ['Alert', 'NativeModules', 'Platform'],
+                message: 'Only lib/device knows the platform.',
+              },
+            ],
+            patterns: PLATFORM_PACKAGES,
+          },
+        ],
+      },
+    },
+    {
+      files: ['*.web.js', 'lib/device/web/**', 'pages/**'],
+      env: {browser: true},
+    },
+    {
+      files: ['./*.js', './.*.js', 'scripts/**', '__tests__/**'],
+      env: {node: true},
+      rules: {'no-console': 'off'},
+    },
+    {files: ['__tests__/**'], env: {jest: true}},
+    {files: ['__tests__/web/**', 'scripts/bench/**'], env: {browser: true}},
+  ],
+};
