@@ -1,0 +1,1 @@
+// Puts fakes in place of the native libraries.
