@@ -1,0 +1,60 @@
+import {copyFile} from '@dr.pogodin/react-native-fs';
+import {CameraRoll} from '@react-native-camera-roll/camera-roll';
+import {PermissionsAndroid} from 'react-native';
+import Share from 'react-native-share';
+
+import {problem} from '../canvas/problem';
+import {
+  discardScratch,
+  pathOf,
+  uriOf,
+  writeFailure,
+  writeScratch,
+} from './phone/disk';
+import {API_LEVEL, isAndroidBefore} from './phone/platform';
+
+const REFUSALS = [
+  'E_PHOTO_LIBRARY_AUTH_DENIED',
+  'E_PHOTO_LIBRARY_AUTH_RESTRICTED',
+];
+
+export const savesToPhotos = true;
+
+// Receivers see a file's own name, and Android shares from the cache only.
+const namedCopy = ({file, name}) =>
+  writeScratch(name.replace(/[/\\:]/g, '-'), (path) =>
+    copyFile(pathOf(file), path),
+  );
+
+// The copies stay: a receiver may read them after the sheet has closed.
+export async function shareFiles(list) {
+  const paths = await Promise.all(list.map(namedCopy));
+  await Share.open({
+    urls: paths.map(uriOf),
+    type: 'image/png',
+    failOnCancel: false,
+  });
+}
+
+async function mayWritePhotos() {
+  if (!isAndroidBefore(API_LEVEL.android10)) return true;
+  const answer = await PermissionsAndroid.request(
+    PermissionsAndroid.PERMISSIONS.WRITE_EXTERNAL_STORAGE,
+  );
+  return answer === PermissionsAndroid.RESULTS.GRANTED;
+}
+
+export async function saveCopy(entry) {
+  if (!(await mayWritePhotos())) throw problem('photosDenied');
+  const path = await namedCopy(entry);
+  try {
+    // No album: on iOS that would need access to the whole library.
+    await CameraRoll.saveAsset(uriOf(path), {type: 'photo'});
+  } catch (error) {
+    throw REFUSALS.includes(error.code)
+      ? problem('photosDenied')
+      : await writeFailure(error);
+  } finally {
+    await discardScratch(path);
+  }
+}
