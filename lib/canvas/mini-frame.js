@@ -1,0 +1,87 @@
+// A mini frame is the panel's interior in display points. (inkX, inkY) is where
+// its sheet's origin lies inside it. The title strip sits on top.
+import {clamp, inset, rectOf} from './geometry';
+
+export const MINI_LEAST = {width: 160, height: 120};
+export const TITLE_HEIGHT = 44;
+export const STAYS_VISIBLE = 40;
+
+const FIRST_SIZE = {width: 420, height: 280};
+const FIRST_MARGIN = 32;
+
+// Below the canvas's own buttons.
+const FIRST_TOP = 76;
+
+export const safeRect = (screen) => inset(rectOf(screen), screen.insets);
+
+export const miniInkView = ({inkX, inkY}) => ({scale: 1, x: inkX, y: inkY});
+
+function firstFrame(screen) {
+  const safe = safeRect(screen);
+  const y = safe.y + FIRST_TOP + TITLE_HEIGHT;
+  const width = Math.min(FIRST_SIZE.width, safe.width - 2 * FIRST_MARGIN);
+  const height = Math.min(FIRST_SIZE.height, screen.height - y - FIRST_MARGIN);
+  const x = safe.x + (safe.width - width) / 2;
+  return {x, y, width, height, inkX: 0, inkY: 0};
+}
+
+function positionLimits(width, screen) {
+  const safe = safeRect(screen);
+  return {
+    left: Math.ceil(safe.x) + STAYS_VISIBLE - width,
+    right: Math.floor(safe.x + safe.width) - STAYS_VISIBLE,
+    top: Math.ceil(safe.y) + TITLE_HEIGHT,
+    bottom: Math.floor(safe.y + safe.height) - STAYS_VISIBLE + TITLE_HEIGHT,
+  };
+}
+
+const sideWithin = (length, side, screen) =>
+  clamp(Math.round(length), MINI_LEAST[side], Math.floor(screen[side]));
+
+/** The frame as this screen shows it. Rotating back restores a stored one. */
+export function frameOn(stored, screen) {
+  const frame = stored ?? firstFrame(screen);
+  const width = sideWithin(frame.width, 'width', screen);
+  const {left, right, top, bottom} = positionLimits(width, screen);
+  return {
+    ...frame,
+    x: clamp(Math.round(frame.x), left, right),
+    y: clamp(Math.round(frame.y), top, bottom),
+    width,
+    height: sideWithin(frame.height, 'height', screen),
+  };
+}
+
+export const moveFrame = (frame, {dx, dy}, screen) =>
+  frameOn({...frame, x: frame.x + dx, y: frame.y + dy}, screen);
+
+/** Drags one corner (`nw`, `ne`, `sw` or `se`); the ink stays still. */
+export function resizeFrame(frame, corner, {dx, dy}, screen) {
+  const [west, north] = [corner[1] === 'w', corner[0] === 'n'];
+  const limits = positionLimits(0, screen);
+  const [right, bottom] = [frame.x + frame.width, frame.y + frame.height];
+  const width = sideWithin(
+    west
+      ? right - Math.min(frame.x + dx, limits.right)
+      : Math.max(right + dx, limits.left) - frame.x,
+    'width',
+    screen,
+  );
+  const height = sideWithin(
+    north
+      ? bottom - clamp(frame.y + dy, limits.top, limits.bottom)
+      : frame.height + dy,
+    'height',
+    screen,
+  );
+  const x = west ? right - width : frame.x;
+  const y = north ? bottom - height : frame.y;
+  return {
+    x,
+    y,
+    width,
+    height,
+    inkX: frame.inkX + frame.x - x,
+    inkY: frame.inkY + frame.y - y,
+  };
+}
