@@ -1,0 +1,81 @@
+import Check from 'lucide-react-native/icons/check';
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import {legibleOn} from '../canvas/colors';
+import Badge from './badge';
+import {TARGET, useTheme} from './theme';
+
+const styles = StyleSheet.create({
+  target: {padding: 2, borderRadius: 12},
+  face: {
+    flex: 1,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selected: {borderWidth: 2.5},
+  pressed: {transform: [{scale: 0.92}]},
+  disabled: {opacity: 0.35},
+});
+
+export default function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  selected = false,
+  disabled = false,
+  tint,
+  size = TARGET,
+  children,
+}) {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  return (
+    <Pressable
+      role="button"
+      aria-label={selected ? t('toolkit.selected', {name: label}) : label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.target,
+        {width: size, height: size},
+        disabled && styles.disabled,
+      ]}
+    >
+      {({pressed, hovered}) => (
+        <>
+          <View
+            style={[
+              styles.face,
+              (pressed || hovered || selected) && {
+                backgroundColor: theme.raised,
+              },
+              tint && {backgroundColor: tint},
+              selected && [styles.selected, {borderColor: theme.text}],
+              pressed && styles.pressed,
+            ]}
+          >
+            {Icon && (
+              <Icon size={21} color={tint ? legibleOn(tint) : theme.text} />
+            )}
+            {children}
+          </View>
+          {selected && <Badge icon={Check} />}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+IconButton.propTypes = {
+  icon: PropTypes.elementType,
+  label: PropTypes.string.isRequired,
+  onPress: PropTypes.func.isRequired,
+  selected: PropTypes.bool,
+  disabled: PropTypes.bool,
+  tint: PropTypes.string,
+  size: PropTypes.number,
+  children: PropTypes.node,
+};

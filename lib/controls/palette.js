@@ -1,0 +1,31 @@
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {PALETTE} from '../canvas/colors';
+import ColorChip from './color-chip';
+
+const styles = StyleSheet.create({
+  palette: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1},
+});
+
+export default function Palette({value, onChange}) {
+  const {t} = useTranslation();
+  return (
+    <View role="group" aria-label={t('toolkit.colors')} style={styles.palette}>
+      {Object.values(PALETTE).map((color) => (
+        <ColorChip
+          key={color}
+          color={color}
+          selected={color === value}
+          onPress={() => onChange(color)}
+        />
+      ))}
+    </View>
+  );
+}
+
+Palette.propTypes = {
+  value: PropTypes.string,
+  onChange: PropTypes.func.isRequired,
+};
