@@ -1,0 +1,29 @@
+import PropTypes from 'prop-types';
+import {useLayoutEffect, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {trackPointers} from './web/pointer-tracker';
+
+export {View as PointerRoot} from 'react-native';
+
+const styles = StyleSheet.create({
+  area: {touchAction: 'none', userSelect: 'none'},
+});
+
+export function PointerArea({onPointer, style, ...viewProps}) {
+  const element = useRef();
+  const listener = useRef(onPointer);
+  useLayoutEffect(() => {
+    listener.current = onPointer;
+  });
+  useLayoutEffect(
+    () => trackPointers(element.current, (event) => listener.current(event)),
+    [],
+  );
+  return <View {...viewProps} ref={element} style={[styles.area, style]} />;
+}
+
+PointerArea.propTypes = {
+  onPointer: PropTypes.func.isRequired,
+  style: PropTypes.any,
+};

@@ -1,0 +1,37 @@
+const path = require('node:path');
+
+const inProject = (file) => path.join(__dirname, file);
+
+module.exports = {
+  output: 'export',
+  outputFileTracingRoot: __dirname,
+  devIndicators: false,
+  // Otherwise `next dev` writes files into the checkout.
+  agentRules: false,
+  experimental: {
+    agentUpgrade: false,
+    // babel.config.js is Metro's.
+    forceSwcTransforms: true,
+  },
+  transpilePackages: [
+    'react-native-animatable',
+    'react-native-flash-message',
+    'react-native-modal',
+  ],
+  webpack(config, {dev, isServer, webpack}) {
+    const {alias, extensions} = config.resolve;
+    Object.assign(alias, {
+      'react-native$': inProject('lib/device/web/react-native.js'),
+      // The app is never prerendered.
+      ...(isServer && {[inProject('App')]: false}),
+    });
+    extensions.unshift('.web.js');
+    config.plugins.push(
+      new webpack.DefinePlugin({
+        __DEV__: JSON.stringify(dev),
+        ...(!isServer && {global: 'globalThis'}),
+      }),
+    );
+    return config;
+  },
+};

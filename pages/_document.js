@@ -1,0 +1,42 @@
+import {Head, Html, Main, NextScript} from 'next/document';
+
+// No other origin is allowed, so nothing drawn here can leave the device.
+const POLICY = [
+  "default-src 'self'",
+  "img-src 'self' blob: data:",
+  "media-src 'self' blob:",
+  "connect-src 'self' blob:",
+  "worker-src 'self'",
+  "style-src 'self' 'unsafe-inline'",
+  "object-src 'none'",
+  "base-uri 'none'",
+  "form-action 'none'",
+].join('; ');
+
+// The focus ring has no specificity, so any component can replace it.
+const PAGE_STYLE = `
+html, body { height: 100%; margin: 0; overflow: hidden; overscroll-behavior: none; }
+html { -webkit-text-size-adjust: 100%; -webkit-tap-highlight-color: transparent; }
+@media (prefers-color-scheme: dark) { html { background: #000000; } }
+#__next { position: fixed; inset: 0; display: flex; flex-direction: column; overflow: clip; }
+:where(:focus-visible) { outline: 2px solid #0a7aff; outline-offset: -2px; }
+`;
+
+export default function Document() {
+  return (
+    <Html lang="en">
+      <Head>
+        {/* The development server needs eval and a socket. */}
+        {process.env.NODE_ENV === 'production' && (
+          <meta httpEquiv="Content-Security-Policy" content={POLICY} />
+        )}
+        <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+        <style>{PAGE_STYLE}</style>
+      </Head>
+      <body>
+        <Main />
+        <NextScript />
+      </body>
+    </Html>
+  );
+}

@@ -1,0 +1,4 @@
+// Runs Next's command line with telemetry off, in any shell.
+process.env.NEXT_TELEMETRY_DISABLED = '1';
+
+require('next/dist/bin/next');
