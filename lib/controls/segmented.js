@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 
 import {TARGET, useTheme} from './theme';
@@ -20,6 +21,7 @@ const styles = StyleSheet.create({
 });
 
 export default function Segmented({options, value, onChange, label}) {
+  const {t} = useTranslation();
   const theme = useTheme();
   return (
     <View
@@ -36,7 +38,7 @@ export default function Segmented({options, value, onChange, label}) {
             aria-label={option.label}
             aria-pressed={chosen}
             // Phones have no pressed state to speak.
-            accessibilityState={{selected: chosen}}
+            accessibilityHint={chosen ? t('toolkit.chosen') : undefined}
             onPress={() => onChange(option.value)}
             style={({pressed}) => [
               styles.option,

@@ -1,6 +1,7 @@
 export default {
   title: 'Toolkit',
   selected: '{{name}}, selected',
+  chosen: 'Selected',
   move: 'Move toolkit',
   guide: 'Guide',
   undo: 'Undo',

@@ -1,6 +1,7 @@
 export default {
   title: 'Verktøykasse',
   selected: '{{name}}, valgt',
+  chosen: 'Valgt',
   move: 'Flytt verktøykassen',
   guide: 'Veiledning',
   undo: 'Angre',

@@ -1,0 +1,113 @@
+import Grip from 'lucide-react-native/icons/grip-vertical';
+import X from 'lucide-react-native/icons/x';
+import PropTypes from 'prop-types';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {isLarge} from '../canvas/limits';
+import Card from '../controls/card';
+import DragHandle from '../controls/drag-handle';
+import IconButton from '../controls/icon-button';
+import {useTheme} from '../controls/theme';
+import {platformStyles, useKeyboardInset} from '../device/system';
+import {useActiveSheet, useToolkit} from '../state/selectors';
+import Body from './body';
+import FoldedHeader from './folded-header';
+import Header from './header';
+import {BORDER, FOLDED_SIZE, grid, OPEN_SIZE, PADDING} from './layout';
+import SizeWarning from './size-warning';
+import {useDock} from './use-dock';
+
+// A layer of its own clips to its box, so the box leaves room for the shadow.
+const SHADOW = 20;
+const USUAL_FOOTER = 48;
+
+const styles = StyleSheet.create({
+  layer: {position: 'absolute', padding: SHADOW, pointerEvents: 'box-none'},
+  card: {padding: PADDING, borderWidth: BORDER},
+});
+
+export default function Toolkit({
+  displayId,
+  area,
+  obstacle = null,
+  onClose,
+  onGuide,
+}) {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const {position, folded} = useToolkit(displayId);
+  const large = useActiveSheet(displayId, (sheet) => isLarge(sheet.ink));
+  const [footer, setFooter] = useState(USUAL_FOOTER);
+  const keyboard = useKeyboardInset();
+  const size = folded
+    ? FOLDED_SIZE
+    : {...OPEN_SIZE, height: OPEN_SIZE.height + (large ? footer : 0)};
+  const {rect, shift, onMove, onEnd} = useDock({
+    displayId,
+    position,
+    size,
+    // Stays above the keyboard that the mixer's field calls up.
+    area: {...area, height: area.height - keyboard},
+    obstacle,
+  });
+
+  return (
+    <View
+      style={[
+        styles.layer,
+        platformStyles.ownLayer,
+        {
+          left: rect.x - SHADOW,
+          top: rect.y - SHADOW,
+          width: size.width + 2 * SHADOW,
+          height: size.height + 2 * SHADOW,
+          transform: [{translateX: shift.x}, {translateY: shift.y}],
+        },
+      ]}
+    >
+      <Card
+        testID="toolkit"
+        role="group"
+        aria-label={t('toolkit.title')}
+        style={styles.card}
+      >
+        <View style={grid.row}>
+          <DragHandle
+            testID="toolkit-handle"
+            label={t('toolkit.move')}
+            onMove={onMove}
+            onEnd={onEnd}
+            style={grid.cell}
+          >
+            <Grip size={20} color={theme.muted} />
+          </DragHandle>
+          {folded ? (
+            <FoldedHeader displayId={displayId} large={large} />
+          ) : (
+            <Header displayId={displayId} onGuide={onGuide} />
+          )}
+          <IconButton icon={X} label={t('toolkit.close')} onPress={onClose} />
+        </View>
+        {!folded && <Body displayId={displayId} />}
+        {!folded && large && <SizeWarning onHeight={setFooter} />}
+      </Card>
+    </View>
+  );
+}
+
+const rectShape = PropTypes.shape({
+  x: PropTypes.number,
+  y: PropTypes.number,
+  width: PropTypes.number,
+  height: PropTypes.number,
+});
+
+Toolkit.propTypes = {
+  displayId: PropTypes.string.isRequired,
+  area: rectShape.isRequired,
+  obstacle: rectShape,
+  onClose: PropTypes.func.isRequired,
+  onGuide: PropTypes.func.isRequired,
+};
