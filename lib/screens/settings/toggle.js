@@ -1,0 +1,40 @@
+import PropTypes from 'prop-types';
+import {StyleSheet, Switch, View} from 'react-native';
+
+import {useTheme} from '../../controls/theme';
+import Label from '../parts/label';
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: 44},
+  words: {flex: 1},
+  control: {height: 31},
+});
+
+export default function Toggle({label, note, value, onChange}) {
+  const {primary, muted, raised} = useTheme();
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Label kind="strong">{label}</Label>
+        <Label kind="note">{note}</Label>
+      </View>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        hitSlop={8}
+        trackColor={{false: muted, true: primary}}
+        thumbColor={raised}
+        activeThumbColor={raised}
+        style={styles.control}
+      />
+    </View>
+  );
+}
+
+Toggle.propTypes = {
+  label: PropTypes.string.isRequired,
+  note: PropTypes.string.isRequired,
+  value: PropTypes.bool.isRequired,
+  onChange: PropTypes.func.isRequired,
+};

@@ -1,0 +1,11 @@
+import {ConfirmHost} from '../../controls/confirm';
+import {ToastHost} from '../../controls/toast';
+
+export default function Hosts() {
+  return (
+    <>
+      <ConfirmHost />
+      <ToastHost />
+    </>
+  );
+}

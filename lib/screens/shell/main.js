@@ -1,0 +1,68 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Dimensions,
+  PixelRatio,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {setMainScreen} from '../../actions/displays';
+import {useShortcuts} from '../../actions/shortcuts';
+import {start} from '../../actions/start';
+import {useTheme} from '../../controls/theme';
+import {useStatus} from '../../state/selectors';
+import Navigation from '../navigation';
+import Notice from '../parts/notice';
+import NotSaved from './not-saved';
+import Recovery from './recovery';
+
+const styles = StyleSheet.create({fill: {flex: 1}});
+
+// Apart from Main, so that keys do nothing until the saved work is loaded.
+function Ready() {
+  useShortcuts();
+  return (
+    <Recovery>
+      <Navigation />
+    </Recovery>
+  );
+}
+
+export default function Main() {
+  const {t} = useTranslation();
+  const {dark} = useTheme();
+  const {phase, notSaved} = useStatus();
+  const insets = useSafeAreaInsets();
+  const [{width, height}, setSize] = useState(() => Dimensions.get('window'));
+  const scale = PixelRatio.get();
+
+  // Before start(): a new canvas takes its frame from the screen.
+  useEffect(() => {
+    setMainScreen({width, height, scale, insets});
+  }, [width, height, scale, insets]);
+
+  useEffect(() => {
+    start();
+  }, []);
+
+  const measure = ({nativeEvent: {layout}}) => {
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  };
+
+  return (
+    <View style={styles.fill} onLayout={measure}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      {phase === 'ready' && <Ready />}
+      {phase === 'waiting' && (
+        <Notice
+          title={t('screens.waiting.title')}
+          text={t('screens.waiting.text')}
+        />
+      )}
+      {notSaved && <NotSaved />}
+    </View>
+  );
+}
