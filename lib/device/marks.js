@@ -4,7 +4,7 @@ import {useEffect} from 'react';
 import {Path, Text} from 'react-native-svg';
 
 import {fontFamilies, loadFont} from './fonts';
-import {svgTextProps} from './system';
+import {svgLine, svgTextProps} from './system';
 
 const PATH_DIGITS = 3;
 
@@ -29,7 +29,7 @@ function TextMark({mark}) {
       fill={mark.color}
       fillOpacity={mark.opacity}
     >
-      {mark.text}
+      {svgLine(mark)}
     </Text>
   );
 }

@@ -1,0 +1,103 @@
+import {cameraBackdrop, colorBackdrop} from '../canvas/defaults';
+import {frameFor, visibleRect} from '../canvas/framing';
+import {rectOf} from '../canvas/geometry';
+import {
+  grabFrame,
+  releaseFrame,
+  requestCamera,
+  startScreenShare,
+  stopScreenShare,
+  storeFrame,
+} from '../device/camera';
+import {pickImages} from '../device/images';
+import {finishInput} from '../state/live';
+import {liveSourceOf, sheetIn, slideOf} from '../state/selectors';
+import {store} from '../state/store';
+import {importImage, newImageStem} from './import-image';
+import {complain, reporting} from './notify';
+import {isUntouched, refit, updateSlide} from './view';
+
+const currentSlide = (displayId) =>
+  slideOf(store.getState().canvases[displayId]);
+
+// The new backdrop fills what is on screen, so the ink stays where it is.
+function setBackdrop(displayId, backdrop) {
+  finishInput();
+  const state = store.getState();
+  const slide = currentSlide(displayId);
+  const screen = state.screens[displayId];
+  const area = isUntouched(sheetIn(state, slide.id))
+    ? rectOf(screen)
+    : visibleRect(state.sessions[displayId].view, screen);
+  if (liveSourceOf(slide.backdrop) === 'screen' && backdrop.kind !== 'screen') {
+    stopScreenShare();
+  }
+  updateSlide(displayId, slide.id, {backdrop, frame: frameFor(backdrop, area)});
+  refit(displayId);
+  return true;
+}
+
+/** Stores a frame as a slide's still, unless its backdrop changed meanwhile. */
+async function keepStill(displayId, slide, frame, patch) {
+  const image = await storeFrame(frame, newImageStem()).finally(() =>
+    releaseFrame(frame),
+  );
+  const {slides} = store.getState().canvases[displayId];
+  if (slides.some(({backdrop}) => backdrop === slide.backdrop)) {
+    const backdrop = {...slide.backdrop, ...patch, image};
+    updateSlide(displayId, slide.id, {backdrop});
+  }
+}
+
+export const chooseColor = async (displayId, color) =>
+  setBackdrop(displayId, colorBackdrop(color));
+
+export const showImage = async (displayId, picked) =>
+  setBackdrop(displayId, {kind: 'image', image: await importImage(picked)});
+
+export async function chooseImage(displayId, from) {
+  const [picked] = await pickImages({from, multiple: false});
+  return picked ? showImage(displayId, picked) : false;
+}
+
+export async function chooseCamera(displayId) {
+  await requestCamera();
+  return setBackdrop(displayId, cameraBackdrop());
+}
+
+export async function shareScreen(displayId) {
+  let slide;
+  const size = await startScreenShare((frame) => {
+    if (frame) keepStill(displayId, slide, frame).catch(complain);
+  });
+  if (!size) return false;
+  setBackdrop(displayId, {kind: 'screen', size});
+  slide = currentSlide(displayId);
+  return true;
+}
+
+export function switchCamera(displayId) {
+  const {id, backdrop} = currentSlide(displayId);
+  const facing = backdrop.facing === 'back' ? 'front' : 'back';
+  updateSlide(displayId, id, {backdrop: cameraBackdrop(facing)});
+}
+
+export const toggleFreeze = reporting(async (displayId) => {
+  const slide = currentSlide(displayId);
+  const {frozen, facing} = slide.backdrop;
+  if (frozen) {
+    updateSlide(displayId, slide.id, {backdrop: cameraBackdrop(facing)});
+  } else {
+    await keepStill(displayId, slide, await grabFrame(facing), {frozen: true});
+  }
+});
+
+/** A camera slide keeps its last frame, for when it is exported unseen. */
+export function keepLastFrame(displayId, slide) {
+  const {kind, frozen, facing} = slide.backdrop;
+  if (kind !== 'camera' || frozen) return;
+  grabFrame(facing)
+    .then((frame) => keepStill(displayId, slide, frame))
+    // A camera that never started has already said so.
+    .catch(() => {});
+}

@@ -1,0 +1,47 @@
+import {fillsScreen, fit} from '../canvas/framing';
+import {rectOf, union} from '../canvas/geometry';
+import {hasHistory} from '../canvas/history';
+import {liveOf} from '../state/live';
+import {sheetIn, slideOf} from '../state/selectors';
+import {store, update} from '../state/store';
+import {boundsOf} from '../tools';
+
+export function fitted(slide, ink, screen) {
+  let bounds = null;
+  for (const chunk of ink) {
+    for (const item of chunk.items) {
+      bounds = bounds ? union(bounds, boundsOf(item)) : boundsOf(item);
+    }
+  }
+  return fit(slide.frame, bounds, screen);
+}
+
+export const updateSlide = (displayId, id, patch) =>
+  update('canvases', displayId, (canvas) => ({
+    ...canvas,
+    slides: canvas.slides.map((slide) =>
+      slide.id === id ? {...slide, ...patch} : slide,
+    ),
+  }));
+
+export const isUntouched = (sheet) => !sheet.ink.length && !hasHistory(sheet);
+
+export function setView(displayId, view) {
+  update('sessions', displayId, {view});
+  liveOf(displayId).setState({view: null});
+}
+
+/** Shows the whole backdrop and all ink of the current slide. */
+export function refit(displayId) {
+  const state = store.getState();
+  const screen = state.screens[displayId];
+  let slide = slideOf(state.canvases[displayId]);
+  const sheet = sheetIn(state, slide.id);
+  if (fillsScreen(slide.backdrop) && isUntouched(sheet)) {
+    slide = {...slide, frame: rectOf(screen)};
+    updateSlide(displayId, slide.id, slide);
+  }
+  const {extent, view} = fitted(slide, sheet.ink, screen);
+  update('sessions', displayId, {extent, fitted: view});
+  setView(displayId, view);
+}

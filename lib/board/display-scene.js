@@ -1,0 +1,58 @@
+import PropTypes from 'prop-types';
+import {useMemo} from 'react';
+import {PixelRatio} from 'react-native';
+
+import {complain, message} from '../actions/notify';
+import {showToast} from '../controls/toast';
+import Scene from '../scene';
+import {liveOf} from '../state/live';
+import {
+  liveSourceOf,
+  sheetIdOf,
+  slideOf,
+  useActiveSheet,
+  useAppState,
+  useCanvas,
+} from '../state/selectors';
+
+const NOTICES = {
+  onProblem: complain,
+  onMissing: () => showToast({text: message('missingImage'), isError: true}),
+};
+
+/** A display's scene as the store has it. An audience's is never idle. */
+export default function DisplayScene({displayId, audience, ...viewer}) {
+  const canvas = useCanvas(displayId);
+  const screen = useAppState((state) => state.screens[displayId]);
+  const {status, view} = useAppState((state) => state.sessions[displayId]);
+  const ink = useActiveSheet(displayId, (sheet) => sheet.ink);
+  const {mode, miniFrame, miniBorderColor, blurOn, blurRadius} = canvas;
+  const active = status !== 'inactive';
+  const mini = useMemo(
+    () =>
+      active && mode === 'mini'
+        ? {frame: miniFrame, borderColor: miniBorderColor}
+        : undefined,
+    [active, mode, miniFrame, miniBorderColor],
+  );
+  const slide = slideOf(canvas);
+  return (
+    <Scene
+      {...viewer}
+      {...(audience ? {} : NOTICES)}
+      {...{screen, view, slide, mini}}
+      source={liveSourceOf(slide.backdrop)}
+      blur={active && blurOn ? blurRadius : 0}
+      sheetId={sheetIdOf(canvas)}
+      ink={active ? ink : undefined}
+      live={liveOf(displayId)}
+      idle={status === 'idle' && !audience}
+      pixelRatio={PixelRatio.get()}
+    />
+  );
+}
+
+DisplayScene.propTypes = {
+  displayId: PropTypes.string.isRequired,
+  audience: PropTypes.bool,
+};

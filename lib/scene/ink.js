@@ -1,0 +1,139 @@
+import PropTypes from 'prop-types';
+import {Fragment, memo, useEffect, useMemo, useState} from 'react';
+import {useStore} from 'zustand';
+
+import {
+  compose,
+  invert,
+  mapRect,
+  placed,
+  rectOf,
+  scaling,
+} from '../canvas/geometry';
+import {IDLE_RESOLUTION} from '../canvas/limits';
+import {EMPTY, difference, itemsOf, lengthOf, without} from '../canvas/list';
+import {Picture, VECTOR_LIMIT} from '../device/painter';
+import {platformStyles} from '../device/system';
+import Draft from './draft';
+import {LAYERS, RECENT, createInkCache, hold} from './ink-cache';
+import {FadingInk, Laser, Spotlight} from './pointers';
+import {Items} from './vectors';
+
+// Vectors settle in groups of this many, so a stroke repaints only the last few.
+const GROUP = 24;
+
+// Vectors shown beyond the limit while the next picture is on its way.
+const SLACK = 64;
+
+export const gridOf = ({width, height}, view, pixelRatio) => ({
+  width: Math.max(1, Math.round(width * pixelRatio)),
+  height: Math.max(1, Math.round(height * pixelRatio)),
+  view: compose(scaling(pixelRatio), view),
+});
+
+function useCachedInk(ink, grid, limit) {
+  const [cached, setCached] = useState(null);
+  const [failed, setFailed] = useState(null);
+  const [cache] = useState(() =>
+    createInkCache(
+      // Held until React has stopped showing it.
+      (next) => setCached(next && {...next, release: hold(next.pictures)}),
+      () => setFailed(true),
+    ),
+  );
+  // If painting fails, vectors are slow but whole.
+  const needed = !failed && lengthOf(ink) > limit;
+  useEffect(() => {
+    cache.want(needed ? {ink, grid, limit} : null);
+  }, [cache, needed, ink, grid, limit]);
+  useEffect(() => () => cache.want(null), [cache]);
+  useEffect(() => cached?.release, [cached]);
+  return {cached: needed ? cached : null, needed};
+}
+
+/** One sheet's ink and all that is live on it, over `width` by `height`. */
+function Ink({
+  ink,
+  live,
+  view,
+  width,
+  height,
+  pixelRatio,
+  idle,
+  typing,
+  onReady,
+}) {
+  const hiddenId = useStore(live, (state) => state.hiddenId);
+  const shown = useMemo(() => {
+    if (!hiddenId) return ink;
+    return without(
+      ink,
+      itemsOf(ink).filter(({id}) => id === hiddenId),
+    );
+  }, [ink, hiddenId]);
+  const area = useMemo(() => rectOf({width, height}), [width, height]);
+  const ratio = pixelRatio * (idle ? IDLE_RESOLUTION : 1);
+  const grid = useMemo(() => gridOf(area, view, ratio), [area, view, ratio]);
+  const {cached, needed} = useCachedInk(shown, grid, idle ? 0 : VECTOR_LIMIT);
+  const {vectors, stale} = useMemo(() => {
+    const {added, removed} = difference(cached?.ink ?? EMPTY, shown);
+    const tooMany = needed && added.length > VECTOR_LIMIT + SLACK;
+    return {
+      vectors: tooMany ? added.slice(-RECENT) : added,
+      stale: new Set(removed),
+    };
+  }, [cached, needed, shown]);
+  const ready = !needed || Boolean(cached);
+  useEffect(() => {
+    if (ready) onReady?.();
+  }, [ready, onReady]);
+
+  const settled =
+    Math.floor(Math.max(0, vectors.length - RECENT) / GROUP) * GROUP;
+  const where = {area, view};
+  return (
+    <>
+      {LAYERS.map((inLayer, index) => (
+        <Fragment key={index}>
+          {cached?.pictures[index] && (
+            <Picture
+              picture={cached.pictures[index]}
+              style={[
+                placed(
+                  mapRect(compose(view, invert(cached.view)), rectOf(cached)),
+                ),
+                platformStyles.ownLayer,
+              ]}
+            />
+          )}
+          <Items items={vectors.slice(0, settled).filter(inLayer)} {...where} />
+          <Items items={vectors.slice(settled).filter(inLayer)} {...where} />
+          {index > 0 && <FadingInk live={live} {...where} />}
+          <Draft
+            live={live}
+            under={index === 0}
+            stale={stale}
+            typing={typing}
+            {...where}
+          />
+        </Fragment>
+      ))}
+      <Spotlight live={live} {...where} />
+      <Laser live={live} {...where} />
+    </>
+  );
+}
+
+Ink.propTypes = {
+  ink: PropTypes.array.isRequired,
+  live: PropTypes.object.isRequired,
+  view: PropTypes.object.isRequired,
+  width: PropTypes.number.isRequired,
+  height: PropTypes.number.isRequired,
+  pixelRatio: PropTypes.number.isRequired,
+  idle: PropTypes.bool,
+  typing: PropTypes.bool,
+  onReady: PropTypes.func,
+};
+
+export default memo(Ink);

@@ -1,0 +1,36 @@
+// What is under the finger right now. None of it passes through the saved store.
+import {createStore} from 'zustand';
+
+import {shared} from '../device/displays';
+
+const lives = shared('lives', () => new Map());
+
+export const NOTHING_LIVE = {
+  draft: null,
+  trail: null,
+  fading: null,
+  spotlight: null,
+  hiddenId: null,
+  view: null,
+  panel: null,
+};
+
+export function liveOf(displayId) {
+  if (!lives.has(displayId)) {
+    lives.set(
+      displayId,
+      createStore(() => NOTHING_LIVE),
+    );
+  }
+  return lives.get(displayId);
+}
+
+const finishers = shared('finishers', () => new Set());
+
+/** Registers how to keep a stroke or a text that is still under way. */
+export function onFinishInput(finish) {
+  finishers.add(finish);
+  return () => finishers.delete(finish);
+}
+
+export const finishInput = () => [...finishers].forEach((finish) => finish());

@@ -1,0 +1,146 @@
+import debounce from 'lodash.debounce';
+
+import {createArchive, newFindings} from '../canvas/archive';
+import {DEFAULT_SETTINGS, MAIN} from '../canvas/defaults';
+import {hasHistory, sheetOf} from '../canvas/history';
+import {EXPORTS_LIST, KEYS, recordsOf} from '../canvas/records';
+import * as schemas from '../canvas/schemas';
+import {shared} from '../device/displays';
+import {removeFile} from '../device/files';
+import {LocalStore} from '../device/local-store';
+import {itemSchema} from '../tools';
+import {setStatus, store, update} from './store';
+
+const SAVE_AFTER_MS = 1000;
+const SAVE_AT_LEAST_MS = 5000;
+const SAVED = [
+  'settings',
+  'displays',
+  'canvases',
+  'toolkits',
+  'sheets',
+  'exports',
+];
+
+export const thumbnailOf = (file) =>
+  `thumbs/${file.match(/\/([\w-]+)/)[1]}.png`;
+
+export const removeWithThumbnail = (file) =>
+  Promise.allSettled([removeFile(file), removeFile(thumbnailOf(file))]);
+
+const imagesIn = (canvases) =>
+  Object.values(canvases)
+    .flatMap((canvas) => canvas.slides)
+    .map((slide) => slide.backdrop.image?.file)
+    .filter(Boolean);
+
+function createPersistence() {
+  const archive = createArchive(LocalStore);
+  const images = new Set();
+  let loaded = false;
+  let onDamage;
+
+  function adopt(findings) {
+    archive.adopt(findings);
+    if (findings.damaged.length) onDamage();
+  }
+
+  function removeUnusedImages(saved) {
+    const used = new Set(
+      [saved, store.getState()].flatMap(({canvases}) => imagesIn(canvases)),
+    );
+    for (const file of [...images].filter((name) => !used.has(name))) {
+      images.delete(file);
+      removeWithThumbnail(file);
+    }
+  }
+
+  /** Resolves to whether everything is now stored. */
+  async function saveNow() {
+    const state = store.getState();
+    // What could not be read must not be overwritten.
+    const saved =
+      loaded &&
+      (await archive.save(recordsOf(state)).then(
+        () => true,
+        () => false,
+      ));
+    if (saved) removeUnusedImages(state);
+    if (store.getState().status.notSaved === saved) {
+      setStatus({notSaved: !saved});
+    }
+    return saved;
+  }
+
+  const saveSoon = debounce(saveNow, SAVE_AFTER_MS, {
+    maxWait: SAVE_AT_LEAST_MS,
+  });
+
+  async function readState(findings) {
+    const read = (key, schema) => archive.read(key, schema, findings);
+    await archive.open(findings);
+    const [settings = DEFAULT_SETTINGS, displays = [], exports] =
+      await Promise.all([
+        read(KEYS.settings, schemas.settings),
+        read(KEYS.displays, schemas.displays),
+        archive.readList(EXPORTS_LIST, schemas.exportRecord, findings),
+      ]);
+    const ids = [MAIN, ...displays.map(({id}) => id)];
+    const each = async (keyOf, schema) => {
+      const all = await Promise.all(ids.map((id) => read(keyOf(id), schema)));
+      return Object.fromEntries(
+        ids.map((id, i) => [id, all[i]]).filter(([, value]) => value),
+      );
+    };
+    const [canvases, toolkits] = await Promise.all([
+      each(KEYS.canvas, schemas.canvas),
+      each(KEYS.toolkit, schemas.toolkit),
+    ]);
+    return {settings, displays, exports, canvases, toolkits};
+  }
+
+  return {
+    saveNow,
+
+    async load(reportDamage) {
+      onDamage = reportDamage;
+      store.subscribe((state, before) => {
+        if (state.canvases !== before.canvases) {
+          imagesIn(state.canvases).forEach((file) => images.add(file));
+        }
+        if (SAVED.some((part) => state[part] !== before[part])) saveSoon();
+      });
+      const findings = newFindings();
+      const state = await readState(findings);
+      adopt(findings);
+      store.setState(state);
+      loaded = true;
+    },
+
+    async loadSheet(id) {
+      if (store.getState().sheets[id]) return;
+      const findings = newFindings();
+      const ink = loaded
+        ? await archive.readList(id, itemSchema, findings)
+        : undefined;
+      if (store.getState().sheets[id]) return;
+      adopt(findings);
+      update('sheets', id, () => sheetOf(ink));
+    },
+
+    /** A sheet's ink, without keeping it in memory. */
+    peekInk: async (id) =>
+      store.getState().sheets[id]?.ink ??
+      archive.readList(id, itemSchema, newFindings()),
+
+    /** Lets go of a sheet that is saved and has nothing to undo. */
+    releaseSheet(id) {
+      const {[id]: sheet, ...sheets} = store.getState().sheets;
+      if (sheet && !hasHistory(sheet) && archive.release(id, sheet.ink)) {
+        store.setState({sheets});
+      }
+    },
+  };
+}
+
+export const persistence = shared('persistence', createPersistence);
