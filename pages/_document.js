@@ -1,3 +1,4 @@
+/* global process */
 import {Head, Html, Main, NextScript} from 'next/document';
 
 // No other origin is allowed, so nothing drawn here can leave the device.

@@ -76,7 +76,7 @@ export async function storeImage(picked, {stem, ...header}) {
 }
 
 // The browser owns picked files.
-export async function discardPicked() {}
+export const discardPicked = async () => {};
 
 export function watchDroppedImages(listener) {
   function take(event, transfer) {

@@ -18,7 +18,7 @@ const CORRECTIONS = {
 };
 
 export const turnedSize = ({width, height}, orientation) =>
-  CORRECTIONS[orientation]?.quarters % 2
+  (CORRECTIONS[orientation]?.quarters ?? 0) % 2
     ? {width: height, height: width}
     : {width, height};
 
