@@ -32,7 +32,9 @@ export function preparePainter() {
 }
 
 // Workers need no place on the page.
-export const PainterStage = () => null;
+export function PainterStage() {
+  return null;
+}
 
 function useLatest(value) {
   const latest = useRef(value);

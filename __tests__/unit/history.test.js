@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+
+import {
+  clear,
+  commit,
+  hasHistory,
+  redo,
+  sealClears,
+  sheetOf,
+  undo,
+  wipe,
+} from '../../lib/canvas/history';
+import {UNDO_DEPTH} from '../../lib/canvas/limits';
+import {append, itemsOf} from '../../lib/canvas/list';
+import {holds, listOf} from './property';
+
+const draw = (sheet, item) => commit(sheet, append(sheet.ink, [item]));
+const shown = (sheet) => itemsOf(sheet.ink);
+
+test('history behaves like a row of snapshots with a cursor', () => {
+  holds(
+    listOf(fc.constantFrom('draw', 'clear', 'undo', 'redo'), 80),
+    (steps) => {
+      let [sheet, row, at] = [sheetOf(), [[]], 0];
+      steps.forEach((step, item) => {
+        sheet = {draw, clear, undo, redo}[step](sheet, item);
+        if (step === 'undo') at = Math.max(0, at - 1);
+        else if (step === 'redo') at = Math.min(row.length - 1, at + 1);
+        else if (step === 'draw' || row[at].length) {
+          row = [
+            ...row.slice(0, at + 1),
+            step === 'draw' ? [...row[at], item] : [],
+          ];
+          at += 1;
+        }
+        expect(shown(sheet)).toEqual(row[at]);
+      });
+    },
+  );
+});
+
+test('undo goes back 100 steps and no further', () => {
+  let sheet = sheetOf();
+  for (let i = 0; i < UNDO_DEPTH + 5; i++) sheet = draw(sheet, i);
+  for (let i = 0; i < 2 * UNDO_DEPTH; i++) sheet = undo(sheet);
+  expect(shown(sheet)).toEqual([0, 1, 2, 3, 4]);
+});
+
+test('a sealed Clear is final, and later steps can still be undone', () => {
+  const sheet = sealClears(draw(clear(draw(sheetOf(), 'a')), 'b'));
+  expect(shown(undo(undo(sheet)))).toEqual([]);
+  expect(shown(redo(undo(sheet)))).toEqual(['b']);
+});
+
+test('a wipe spares other items and leaves no history', () => {
+  const sheet = wipe(draw(draw(sheetOf(), 'a'), 'b'), ['a']);
+  expect(shown(sheet)).toEqual(['b']);
+  expect(hasHistory(sheet)).toBe(false);
+});

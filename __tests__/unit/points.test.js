@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+
+import {boundsOf} from '../../lib/canvas/geometry';
+import {
+  isPacked,
+  packPoints,
+  packedBounds,
+  packedCount,
+  unpackPoints,
+} from '../../lib/canvas/points';
+import {between, holds, listOf} from './property';
+
+const place = {
+  x: between(-1e5, 1e5),
+  y: between(-1e5, 1e5),
+  t: between(0, 1e6),
+};
+const anyStroke = fc.oneof(
+  listOf(fc.record(place), 20, 1),
+  listOf(fc.record({...place, pressure: between(0, 1)}), 20, 1),
+);
+
+test('packing keeps every point to a hundredth, with count and bounds', () => {
+  holds(anyStroke, (points) => {
+    const packed = packPoints(points);
+    const back = unpackPoints(packed);
+    expect(isPacked(packed)).toBe(true);
+    expect([packedCount(packed), back.length]).toEqual([
+      points.length,
+      points.length,
+    ]);
+    points.forEach(({x, y, t, pressure}, i) => {
+      const errors = [
+        back[i].x - x,
+        back[i].y - y,
+        (back[i].pressure ?? 9) - (pressure ?? 9),
+      ];
+      expect(Math.max(...errors.map(Math.abs))).toBeLessThan(0.0051);
+      expect(Math.abs(back[i].t - (t - points[0].t))).toBeLessThan(0.51);
+    });
+    for (const [side, value] of Object.entries(boundsOf(back))) {
+      expect(packedBounds(packed)[side]).toBeCloseTo(value, 6);
+    }
+  });
+});
+
+test('whatever passes as packed unpacks to finite points', () => {
+  holds(fc.stringMatching(/^[\w-]{0,60}$/, {size: 'max'}), (text) => {
+    if (!isPacked(text)) return;
+    const points = unpackPoints(text);
+    expect(points.length).toBeGreaterThan(0);
+    expect(points.every(({x, y}) => Number.isFinite(x + y))).toBe(true);
+  });
+});
+
+test.each(['', 'CA', 'not packed!', '_'.repeat(400)])(
+  'refuses damaged points (%#)',
+  (text) => {
+    expect(isPacked(text)).toBe(false);
+  },
+);
