@@ -50,6 +50,8 @@ export default function ExportRow({record}) {
       <Card style={styles.row}>
         <Thumbnail
           file={record.file}
+          width={record.width}
+          height={record.height}
           style={[styles.thumbnail, {backgroundColor: raised}]}
         />
         <View style={styles.details}>

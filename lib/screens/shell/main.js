@@ -9,11 +9,12 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {deactivate} from '../../actions/canvas';
 import {setMainScreen} from '../../actions/displays';
 import {useShortcuts} from '../../actions/shortcuts';
 import {start} from '../../actions/start';
 import {useTheme} from '../../controls/theme';
-import {useStatus} from '../../state/selectors';
+import {useIsActive, useSelectedId, useStatus} from '../../state/selectors';
 import Navigation from '../navigation';
 import Notice from '../parts/notice';
 import NotSaved from './not-saved';
@@ -24,8 +25,12 @@ const styles = StyleSheet.create({fill: {flex: 1}});
 // Apart from Main, so that keys do nothing until the saved work is loaded.
 function Ready() {
   useShortcuts();
+  const id = useSelectedId();
+  const active = useIsActive(id);
+  // Coming back to the board that failed would only fail again.
+  const leaveBoard = () => active && deactivate(id);
   return (
-    <Recovery>
+    <Recovery onReset={leaveBoard}>
       <Navigation />
     </Recovery>
   );

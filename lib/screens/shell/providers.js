@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import {useEffect} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -7,21 +6,12 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useTheme} from '../../controls/theme';
 import {PainterStage} from '../../device/painter';
 import {PointerRoot} from '../../device/pointer-area';
-import {declareLanguage, deviceLanguages} from '../../device/system';
-import {useSettings} from '../../state/selectors';
-import i18n, {setLanguage} from '../../strings';
+import i18n from '../../strings';
 
 const styles = StyleSheet.create({fill: {flex: 1}});
 
 export default function Providers({paints = false, children}) {
   const {ground} = useTheme();
-  const {language} = useSettings();
-
-  // Each browser window has strings of its own, so each follows the setting.
-  useEffect(() => {
-    declareLanguage(setLanguage(language, deviceLanguages()));
-  }, [language]);
-
   return (
     <PointerRoot style={styles.fill}>
       <SafeAreaProvider>
