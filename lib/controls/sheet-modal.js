@@ -8,7 +8,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Card from './card';
 import IconButton from './icon-button';
 import {useTheme} from './theme';
-import {useDismiss} from './use-dismiss';
 
 const MARGIN = 12;
 
@@ -37,7 +36,6 @@ export default function SheetModal({visible, title, onClose, children}) {
   const {t} = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  useDismiss(visible, onClose);
   if (!visible) return null;
   const margins = {
     marginTop: insets.top + MARGIN,
@@ -55,6 +53,7 @@ export default function SheetModal({visible, title, onClose, children}) {
         backdropOpacity={0.45}
         backdropTransitionInTiming={120}
         onBackdropPress={onClose}
+        onBackButtonPress={onClose}
         style={[styles.modal, margins]}
       >
         <Card role="dialog" aria-modal aria-label={title} style={styles.sheet}>
