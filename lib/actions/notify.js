@@ -1,12 +1,12 @@
-import i18next from 'i18next';
+import {getI18n} from 'react-i18next';
 
 import {showToast} from '../controls/toast';
 import {announce} from '../device/system';
 
-export const message = (key, values) => i18next.t(`messages.${key}`, values);
+export const message = (key, values) => getI18n().t(`messages.${key}`, values);
 
 export const messageOf = (error) =>
-  i18next.exists(`messages.problems.${error.code}`)
+  getI18n().exists(`messages.problems.${error.code}`)
     ? message(`problems.${error.code}`, error.details)
     : message('problems.unknown', {reason: error.message});
 

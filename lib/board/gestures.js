@@ -147,9 +147,8 @@ export function createGestures(handlers) {
       if (event.phase === 'down') down(event);
       else if (event.phase === 'wheel') wheel(event);
       else if (event.phase === 'secondary') handlers().onHold?.();
-      else if (!fingers.has(event.id)) return;
-      else if (event.phase === 'move') move(event);
-      else up(event);
+      else if (fingers.has(event.id))
+        (event.phase === 'move' ? move : up)(event);
     },
   };
 }

@@ -60,6 +60,9 @@ Patch.propTypes = {
 const Piece = memo(({marks}) => markElements(marks));
 const Item = memo(({item}) => markElements(marksOf(item)));
 
+Piece.propTypes = {marks: PropTypes.array.isRequired};
+Item.propTypes = {item: PropTypes.object.isRequired};
+
 function PieceList({pieces, area, view}) {
   if (!pieces.length) return null;
   return (
