@@ -31,8 +31,7 @@ const {sheetOf} = require('../lib/canvas/history');
 const {EMPTY, append} = require('../lib/canvas/list');
 const {packPoints} = require('../lib/canvas/points');
 const {recordsOf} = require('../lib/canvas/records');
-
-const LINE_HEIGHT = 1.3;
+const {laidOut} = require('../lib/canvas/text-layout');
 
 /** Adds what the app works out while drawing. Text breaks at newlines only. */
 function stored(item) {
@@ -41,14 +40,7 @@ function stored(item) {
     return {head: Math.max(10, 3 * item.size), ...item};
   if (item.tool !== 'text') return item;
   const {fontSize: size = item.size, ...rest} = item;
-  const lines = item.text.split('\n').map((text, row) => ({
-    text,
-    x: 0,
-    y: size * (1 + row * LINE_HEIGHT),
-    width: item.width,
-  }));
-  const height = lines.length * size * LINE_HEIGHT;
-  return {lines, height, ...rest, size, font: item.font.toLowerCase()};
+  return laidOut({...rest, size, font: item.font.toLowerCase()}, null, 1);
 }
 
 async function seed({width, height, items}) {
