@@ -1,9 +1,12 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import Images from 'lucide-react-native/icons/images';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useTheme} from '../controls/theme';
@@ -32,6 +35,12 @@ const drawn = (Icon) =>
     );
   };
 
+const tabBar = (props) => (
+  <View role="navigation">
+    <BottomTabBar {...props} />
+  </View>
+);
+
 const TABS = [
   {name: 'canvas', component: HomeScreen, icon: drawn(PenLine)},
   {name: 'exports', component: ExportsScreen, icon: drawn(Images)},
@@ -44,6 +53,7 @@ export default function Tabs() {
   const {bottom} = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={tabBar}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: text,

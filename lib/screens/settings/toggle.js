@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import {StyleSheet, Switch, View} from 'react-native';
 
-import {useTheme} from '../../controls/theme';
+import {PALETTE} from '../../canvas/colors';
 import Label from '../parts/label';
 
 const styles = StyleSheet.create({
@@ -11,7 +11,6 @@ const styles = StyleSheet.create({
 });
 
 export default function Toggle({label, note, value, onChange}) {
-  const {primary, muted, raised} = useTheme();
   return (
     <View style={styles.row}>
       <View style={styles.words}>
@@ -23,9 +22,9 @@ export default function Toggle({label, note, value, onChange}) {
         value={value}
         onValueChange={onChange}
         hitSlop={8}
-        trackColor={{false: muted, true: primary}}
-        thumbColor={raised}
-        activeThumbColor={raised}
+        trackColor={{false: PALETTE.grey, true: PALETTE.green}}
+        thumbColor={PALETTE.white}
+        activeThumbColor={PALETTE.white}
         style={styles.control}
       />
     </View>
