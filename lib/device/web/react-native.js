@@ -6,3 +6,9 @@ export const InteractionManager = {
   createInteractionHandle: () => 1,
   clearInteractionHandle() {},
 };
+
+// react-native-web's own logs an error each time a modal mounts.
+export const BackHandler = {
+  addEventListener: () => ({remove() {}}),
+  removeEventListener() {},
+};
