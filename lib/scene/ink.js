@@ -51,6 +51,20 @@ function useCachedInk(ink, grid, limit) {
   return {cached: needed ? cached : null, needed};
 }
 
+/** The newest cache whose pictures have all loaded, which takes a phone time. */
+function useShownCache(cached) {
+  const [loaded, setLoaded] = useState([]);
+  const [shown, setShown] = useState(null);
+  const isLoaded = (picture, index) => !picture || loaded[index] === picture;
+  const latest = !cached || cached.pictures.every(isLoaded) ? cached : shown;
+  if (latest !== shown) setShown(latest);
+  const onShown = (index) =>
+    setLoaded((before) =>
+      Object.assign([...before], {[index]: cached.pictures[index]}),
+    );
+  return [latest, onShown];
+}
+
 /** One sheet's ink and all that is live on it, over `width` by `height`. */
 function Ink({
   ink,
@@ -75,14 +89,15 @@ function Ink({
   const ratio = pixelRatio * (idle ? IDLE_RESOLUTION : 1);
   const grid = useMemo(() => gridOf(area, view, ratio), [area, view, ratio]);
   const {cached, needed} = useCachedInk(shown, grid, idle ? 0 : VECTOR_LIMIT);
+  const [painted, onShown] = useShownCache(cached);
   const {vectors, stale} = useMemo(() => {
-    const {added, removed} = difference(cached?.ink ?? EMPTY, shown);
+    const {added, removed} = difference(painted?.ink ?? EMPTY, shown);
     const tooMany = needed && added.length > VECTOR_LIMIT + SLACK;
     return {
       vectors: tooMany ? added.slice(-RECENT) : added,
       stale: new Set(removed),
     };
-  }, [cached, needed, shown]);
+  }, [painted, needed, shown]);
   const ready = !needed || Boolean(cached);
   useEffect(() => {
     if (ready) onReady?.();
@@ -98,6 +113,7 @@ function Ink({
           {cached?.pictures[index] && (
             <Picture
               picture={cached.pictures[index]}
+              onShown={() => onShown(index)}
               style={[
                 placed(
                   mapRect(compose(view, invert(cached.view)), rectOf(cached)),
