@@ -16,7 +16,8 @@ import {Picture, VECTOR_LIMIT} from '../device/painter';
 import {platformStyles} from '../device/system';
 import Draft from './draft';
 import {LAYERS, RECENT, createInkCache, hold} from './ink-cache';
-import {FadingInk, Laser, Spotlight} from './pointers';
+import Laser from './laser';
+import {FadingInk, Spotlight} from './pointers';
 import {Items} from './vectors';
 
 // Vectors settle in groups of this many, so a stroke repaints only the last few.

@@ -2,6 +2,8 @@ import PropTypes from 'prop-types';
 import {memo} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 
 import {
   intersection,
@@ -39,22 +41,29 @@ SheetSvg.propTypes = {
   children: PropTypes.node,
 };
 
-/** Marks that change every frame, in an <Svg> little larger than they are. */
-export function Patch({marks, box, area, view}) {
-  const rect = intersection(snapOut(mapRect(view, box), PATCH_STEP), area);
-  if (!rect.width || !rect.height) return null;
+/** An <Svg> little larger than the box that `boxOf` reads from a store. */
+export function Patch({source, boxOf, area, view, children}) {
+  const rect = useStore(
+    source,
+    useShallow((state) => {
+      const box = boxOf(state);
+      return box && intersection(snapOut(mapRect(view, box), PATCH_STEP), area);
+    }),
+  );
+  if (!rect?.width || !rect.height) return null;
   return (
     <SheetSvg rect={rect} view={view}>
-      {markElements(marks)}
+      {children}
     </SheetSvg>
   );
 }
 
 Patch.propTypes = {
-  marks: PropTypes.array.isRequired,
-  box: PropTypes.object.isRequired,
+  source: PropTypes.object.isRequired,
+  boxOf: PropTypes.func.isRequired,
   area: PropTypes.object.isRequired,
   view: PropTypes.object.isRequired,
+  children: PropTypes.node,
 };
 
 const Piece = memo(({marks}) => markElements(marks));
