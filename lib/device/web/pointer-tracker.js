@@ -122,6 +122,8 @@ export function trackPointers(element, report) {
       wheel,
       contextmenu: prevent,
       dragstart: prevent,
+      // Chrome takes a quick stroke for a fling, and the next tap for its stop.
+      touchstart: prevent,
       // The click that follows a tap would land on whatever the tap opened.
       touchend: prevent,
     },
