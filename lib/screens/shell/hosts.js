@@ -1,11 +1,19 @@
+import {StyleSheet, View} from 'react-native';
+
 import {ConfirmHost} from '../../controls/confirm';
 import {ToastHost} from '../../controls/toast';
+
+const styles = StyleSheet.create({
+  over: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
+});
 
 export default function Hosts() {
   return (
     <>
       <ConfirmHost />
-      <ToastHost />
+      <View role="complementary" style={styles.over}>
+        <ToastHost />
+      </View>
     </>
   );
 }
