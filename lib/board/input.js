@@ -3,7 +3,7 @@ import {applyEdit} from '../actions/edit';
 import {setView} from '../actions/view';
 import {BOARDS} from '../canvas/colors';
 import {pinched, visibleRect} from '../canvas/framing';
-import {containing, rectOf, toSheet} from '../canvas/geometry';
+import {containing, grow, rectOf, toSheet} from '../canvas/geometry';
 import {liveOf} from '../state/live';
 import {
   settingsFor,
@@ -14,6 +14,9 @@ import {
 } from '../state/selectors';
 import {store} from '../state/store';
 import {toolById} from '../tools';
+
+// What a tool lays out by itself, such as a text box, stays this far inside.
+const MARGIN = 12;
 
 /** Starts the chosen tool. `view` maps the sheet to a surface of `size`. */
 export function beginTool({displayId, view, size, onEdit}, first) {
@@ -40,7 +43,7 @@ export function beginTool({displayId, view, size, onEdit}, first) {
     live: liveOf(displayId),
     trailMs: settingsFor(state.settings, displayId).laserTrailMs,
     veil: slideOf(canvas).backdrop.color ?? BOARDS.whiteboard,
-    visible: visibleRect(view, size),
+    visible: grow(visibleRect(view, size), -MARGIN / view.scale),
   });
   return {
     ...session,

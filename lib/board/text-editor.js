@@ -1,9 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import PaletteIcon from 'lucide-react-native/icons/palette';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import PropTypes from 'prop-types';
 import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, TextInput, View} from 'react-native';
+import Modal from 'react-native-modal';
 
 import {applyEdit} from '../actions/edit';
 import {setStyle, updateToolkit} from '../actions/toolkit';
@@ -21,9 +23,12 @@ import {fontFamilies} from '../device/fonts';
 import {platformStyles, useKeyboardInset} from '../device/system';
 import {TextRuler} from '../device/text-ruler';
 import {liveOf, onFinishInput} from '../state/live';
+import {styleOf, toolkitIn} from '../state/selectors';
+import {store} from '../state/store';
 import {marksOf, paintedBoundsOf} from '../tools';
 
-const BAR_HEIGHT = 124;
+const USUAL_BAR = 106;
+const BAR_GAP = 6;
 
 const styles = StyleSheet.create({
   field: {position: 'absolute', padding: 0, textAlignVertical: 'top'},
@@ -34,9 +39,8 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     pointerEvents: 'none',
   },
+  modal: {margin: 0, alignItems: 'center', justifyContent: 'flex-end'},
   bar: {
-    position: 'absolute',
-    alignSelf: 'center',
     width: '96%',
     maxWidth: 380,
     padding: 6,
@@ -47,6 +51,12 @@ const styles = StyleSheet.create({
   limit: {fontSize: 13, padding: 4},
 });
 
+const restyled = (before, {color, opacity, size}, scale) => ({
+  ...(color !== before.color && {color}),
+  ...(opacity !== before.opacity && {opacity}),
+  ...(size !== before.size && {size: size / scale}),
+});
+
 /** Edits one text item in place. `view` maps its sheet to the board. */
 export default function TextEditor({
   displayId,
@@ -55,6 +65,7 @@ export default function TextEditor({
   area,
   lift,
   onLift,
+  onToolkit,
   onClose,
 }) {
   const {t} = useTranslation();
@@ -63,6 +74,8 @@ export default function TextEditor({
   const [item, setItem] = useState(editing.edit);
   const [layout, setLayout] = useState(null);
   const [colors, setColors] = useState(false);
+  const [barHeight, setBarHeight] = useState(USUAL_BAR);
+  const field = useRef();
   const keyboard = useKeyboardInset();
   const live = liveOf(displayId);
 
@@ -101,11 +114,26 @@ export default function TextEditor({
     };
   }, [live]);
 
+  // The toolkit styles the open text too, and another tool ends it.
+  useEffect(
+    () =>
+      store.subscribe((state, earlier) => {
+        const now = toolkitIn(state, displayId);
+        const before = toolkitIn(earlier, displayId);
+        if (now.tool !== before.tool) finish.current();
+        else if (now.styles !== before.styles) {
+          const patch = restyled(styleOf(before), styleOf(now), view.scale);
+          setItem((typed) => ({...typed, ...patch}));
+        }
+      }),
+    [displayId, view.scale],
+  );
+
   const fontSize = item.size * view.scale;
   const {x, y} = toScreen(view, item.origin);
   const height = finished.height * view.scale;
   const floor = Math.min(area.y + area.height, area.screenHeight - keyboard);
-  const needed = Math.max(0, y + height + BAR_HEIGHT - floor);
+  const needed = Math.max(0, y + height + barHeight + 3 * BAR_GAP - floor);
   useEffect(() => {
     onLift(needed);
     return () => onLift(0);
@@ -133,6 +161,7 @@ export default function TextEditor({
       <TextRuler text={item.text} style={type} onMeasure={setLayout} />
       <View style={[styles.outline, outline]} />
       <TextInput
+        ref={field}
         aria-label={t('board.text')}
         testID="text-editor"
         autoFocus
@@ -156,58 +185,88 @@ export default function TextEditor({
           },
         ]}
       />
-      <Card style={[styles.bar, {bottom: area.screenHeight - floor + 6}]}>
-        {item.text.length >= TEXT_LENGTH && (
-          <Text role="alert" style={[styles.limit, {color: theme.danger}]}>
-            {t('board.textLimit', {limit: TEXT_LENGTH})}
-          </Text>
-        )}
-        {colors && (
-          <Palette
-            value={item.color}
-            onChange={(color) => {
-              change({color});
-              setStyle(displayId, {color}, item.tool);
-              setColors(false);
+      <Modal
+        isVisible
+        coverScreen={false}
+        hasBackdrop={false}
+        animationIn="fadeIn"
+        animationInTiming={120}
+        onBackButtonPress={() => finish.current()}
+        style={[
+          styles.modal,
+          {marginBottom: area.screenHeight - floor + BAR_GAP},
+        ]}
+      >
+        <Card
+          testID="text-bar"
+          style={styles.bar}
+          onLayout={({nativeEvent}) => setBarHeight(nativeEvent.layout.height)}
+        >
+          {item.text.length >= TEXT_LENGTH && (
+            <Text role="alert" style={[styles.limit, {color: theme.danger}]}>
+              {t('board.textLimit', {limit: TEXT_LENGTH})}
+            </Text>
+          )}
+          {colors && (
+            <Palette
+              value={item.color}
+              onChange={(color) => {
+                change({color});
+                setStyle(displayId, {color}, item.tool);
+                setColors(false);
+                field.current.focus();
+              }}
+            />
+          )}
+          <Segmented
+            label={t('board.font')}
+            options={FONTS.map((value) => ({
+              value,
+              label: t(`board.${value}`),
+            }))}
+            value={item.font}
+            onChange={(font) => {
+              change({font});
+              updateToolkit(displayId, {font});
+              // Or the next letters would be taken for shortcuts.
+              field.current.focus();
             }}
           />
-        )}
-        <Segmented
-          label={t('board.font')}
-          options={FONTS.map((value) => ({value, label: t(`board.${value}`)}))}
-          value={item.font}
-          onChange={(font) => {
-            change({font});
-            updateToolkit(displayId, {font});
-          }}
-        />
-        <View style={styles.row}>
-          <IconButton
-            icon={PaletteIcon}
-            label={t('board.textColor')}
-            tint={item.color}
-            onPress={() => setColors(!colors)}
-          />
-          <Slider
-            {...TEXT_SIZE}
-            style={styles.grow}
-            label={t('board.textSize')}
-            color={item.color}
-            value={Math.round(fontSize)}
-            format={(size) => `${size} pt`}
-            onChange={(size) => {
-              change({size: size / view.scale});
-              setStyle(displayId, {size}, item.tool);
-            }}
-          />
-          <IconButton
-            icon={Check}
-            label={t('board.done')}
-            tint={theme.primary}
-            onPress={() => finish.current()}
-          />
-        </View>
-      </Card>
+          <View style={styles.row}>
+            {onToolkit && (
+              <IconButton
+                icon={PencilRuler}
+                label={t('board.openToolkit')}
+                onPress={onToolkit}
+              />
+            )}
+            <IconButton
+              icon={PaletteIcon}
+              label={t('board.textColor')}
+              tint={item.color}
+              onPress={() => setColors(!colors)}
+            />
+            <Slider
+              {...TEXT_SIZE}
+              style={styles.grow}
+              label={t('board.textSize')}
+              color={item.color}
+              value={Math.round(fontSize)}
+              format={(value) => t('toolkit.points', {value})}
+              onChange={(size) => {
+                change({size: size / view.scale});
+                setStyle(displayId, {size}, item.tool);
+              }}
+            />
+            <IconButton
+              icon={Check}
+              label={t('board.done')}
+              tint={theme.primary}
+              onPress={() => finish.current()}
+            />
+          </View>
+        </Card>
+      </Modal>
     </>
   );
 }
@@ -219,5 +278,6 @@ TextEditor.propTypes = {
   area: PropTypes.object.isRequired,
   lift: PropTypes.number.isRequired,
   onLift: PropTypes.func.isRequired,
+  onToolkit: PropTypes.func,
   onClose: PropTypes.func.isRequired,
 };

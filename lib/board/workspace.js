@@ -21,6 +21,7 @@ import {
   safeRect,
 } from '../canvas/mini-frame';
 import SheetModal from '../controls/sheet-modal';
+import {useKeyboardInset} from '../device/system';
 import {finishInput} from '../state/live';
 import {useAppState, useCanvas} from '../state/selectors';
 import Toolkit from '../toolkit';
@@ -77,6 +78,15 @@ export default function Workspace({
     return () => stops.forEach((stop) => stop());
   }, [displayId, focused, open, editing]);
 
+  // Above a soft keyboard there is room for the text or the toolkit, not both.
+  const keyboard = useKeyboardInset();
+  const tucked = keyboard > 0 && editing && !editing.withToolkit;
+  const toolkitShown = open.toolkit && !tucked;
+  function openToolkit() {
+    show('toolkit', true);
+    setEditing((now) => now && {...now, withToolkit: true});
+  }
+
   const frame =
     canvas.mode === 'mini' ? frameOn(canvas.miniFrame, screen) : null;
   const rect = frame ? mapRect(lens, frame) : rectOf(size);
@@ -93,7 +103,7 @@ export default function Workspace({
   const pinch = pinchHandlers(displayId, lens);
   const common = {
     onInput: () => wake(displayId),
-    onHold: () => show('toolkit', true),
+    onHold: openToolkit,
     onTripleTap: () => deactivate(displayId),
   };
   const begin = (event) =>
@@ -149,10 +159,10 @@ export default function Workspace({
             onBackdrop();
           }}
           onSlides={() => show('slides', !open.slides)}
-          onToolkit={open.toolkit ? undefined : () => show('toolkit', true)}
+          onToolkit={toolkitShown || editing ? undefined : openToolkit}
         />
       )}
-      {open.toolkit && !open.slides && (
+      {toolkitShown && !open.slides && (
         <Toolkit
           displayId={displayId}
           area={editing ? {...dock, height: dock.height - 2 * SLIDE_BAR} : dock}
@@ -164,7 +174,10 @@ export default function Workspace({
             }
           }
           onClose={() => show('toolkit', false)}
-          onGuide={() => show('guide', true)}
+          onGuide={() => {
+            finishInput();
+            show('guide', true);
+          }}
         />
       )}
       {editing && (
@@ -173,6 +186,7 @@ export default function Workspace({
           view={compose(shifting(rect.x, rect.y), view)}
           area={{...safe, screenHeight: size.height}}
           onLift={setLift}
+          onToolkit={toolkitShown ? undefined : openToolkit}
           onClose={() => setEditing(null)}
         />
       )}
