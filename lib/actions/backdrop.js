@@ -65,14 +65,23 @@ export async function chooseCamera(displayId) {
   return setBackdrop(displayId, cameraBackdrop());
 }
 
+// Where the running screen share is shown.
+let sharing = null;
+
 export async function shareScreen(displayId) {
-  let slide;
-  const size = await startScreenShare((frame) => {
-    if (frame) keepStill(displayId, slide, frame).catch(complain);
-  });
-  if (!size) return false;
+  const keep = (place, frame) =>
+    frame && keepStill(place.displayId, place.slide, frame).catch(complain);
+  // A new share ends the one before, whose slide keeps its last frame.
+  const before = sharing;
+  const lastFrame = before && grabFrame('screen').catch(() => null);
+  const size = await startScreenShare((frame) => keep(sharing, frame));
+  if (!size) {
+    lastFrame?.then((frame) => frame && releaseFrame(frame));
+    return false;
+  }
   setBackdrop(displayId, {kind: 'screen', size});
-  slide = currentSlide(displayId);
+  sharing = {displayId, slide: currentSlide(displayId)};
+  keep(before, await lastFrame);
   return true;
 }
 

@@ -3,6 +3,7 @@ import debounce from 'lodash.debounce';
 import {sealClears, wipe} from '../canvas/history';
 import {IDLE_AFTER_MS} from '../canvas/limits';
 import {itemsOf} from '../canvas/list';
+import {shared} from '../device/displays';
 import {preparePainter} from '../device/painter';
 import {NOTHING_LIVE, finishInput, liveOf} from '../state/live';
 import {persistence} from '../state/persistence';
@@ -10,7 +11,9 @@ import {isActiveIn, settingsFor, sheetIdOf} from '../state/selectors';
 import {store, update} from '../state/store';
 import {autoExport, snapshotOf} from './export';
 
+// Timers end with their window, so each has its own; the last one woken counts.
 const idleTimers = new Map();
+const lastWoken = shared('lastWoken', () => new Map());
 
 function setStatus(displayId, from, status) {
   if (store.getState().sessions[displayId].status === from) {
@@ -21,9 +24,12 @@ function setStatus(displayId, from, status) {
 /** Any input keeps an active canvas from going idle, or wakes it. */
 export function wake(displayId) {
   if (!idleTimers.has(displayId)) {
-    const sleep = () => setStatus(displayId, 'active', 'idle');
+    const sleep = () =>
+      lastWoken.get(displayId) === idleTimers.get(displayId) &&
+      setStatus(displayId, 'active', 'idle');
     idleTimers.set(displayId, debounce(sleep, IDLE_AFTER_MS));
   }
+  lastWoken.set(displayId, idleTimers.get(displayId));
   idleTimers.get(displayId)();
   setStatus(displayId, 'idle', 'active');
 }

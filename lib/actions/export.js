@@ -31,13 +31,15 @@ export function snapshotOf(displayId, sheetId, ink) {
   const index = canvas.slides.findIndex(({id}) => id === sheetId);
   const isMini = sheetId === canvas.miniId;
   const slide = canvas.slides[index] ?? slideOf(canvas);
+  // A shared screen runs on behind other slides; a camera does not.
+  const runs = slide.id === canvas.slideId || slide.backdrop.kind === 'screen';
   return {
     displayId,
     sheetId,
     slide,
     screen,
     slideNumber: !isMini && canvas.slides.length > 1 ? index + 1 : undefined,
-    source: slide.id === canvas.slideId ? liveSourceOf(slide.backdrop) : null,
+    source: runs ? liveSourceOf(slide.backdrop) : null,
     ink: ink ?? sheetIn(state, sheetId).ink,
     view: state.sessions[displayId].view,
     mini: isMini ? frameOn(canvas.miniFrame, screen) : null,

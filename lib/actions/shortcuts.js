@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {PALETTE} from '../canvas/colors';
 import {comboOf, comboParts, isKeptBySystem} from '../canvas/combos';
 import {problem} from '../canvas/problem';
+import {audienceWindow} from '../device/displays';
 import {claimKeys, watchKeys} from '../device/keys';
 import {watchBack} from '../device/system';
 import {isActiveIn} from '../state/selectors';
@@ -24,14 +25,18 @@ let recorder = null;
 const stepping = (keys, step) =>
   keys.map((key) => [key, (id) => stepSlide(id, step)]);
 
+const SLIDE_KEYS = [
+  ...stepping(['PageDown', 'ArrowRight', 'ArrowDown'], 1),
+  ...stepping(['PageUp', 'ArrowLeft', 'ArrowUp'], -1),
+];
+
 const FIXED = new Map([
   ...TOOLS.map((tool) => [tool.key, (id) => chooseTool(id, tool.id)]),
   ...COLOR_KEYS.map((name, index) => [
     `${index + 1}`,
     (id) => setStyle(id, {color: PALETTE[name]}),
   ]),
-  ...stepping(['PageDown', 'ArrowRight', 'ArrowDown'], 1),
-  ...stepping(['PageUp', 'ArrowLeft', 'ArrowUp'], -1),
+  ...SLIDE_KEYS,
   ['Escape', () => board.back()],
 ]);
 
@@ -48,6 +53,8 @@ function bindings() {
   const {shortcuts} = store.getState().settings;
   const names = board ? Object.keys(BOUND) : ['activate'];
   return new Map([
+    // A clicker types into the focused window, which may be the audience's.
+    ...(audienceWindow ? SLIDE_KEYS : []),
     ...(board ? FIXED : []),
     ...names.map((name) => [shortcuts[name], BOUND[name]]),
   ]);

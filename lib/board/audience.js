@@ -89,7 +89,8 @@ export default function Audience({displayKey}) {
     () => extent && audienceLens(extent, screen, size),
     [extent, screen, size],
   );
-  const drawable = useIsActive(displayId) && audienceWindow;
+  // A mirror only shows: it has no handles, and no toolkit can open on it.
+  const drawable = useIsActive(displayId) && audienceWindow && !mirrors;
   const point = () => setPointedAt(Math.ceil(Date.now() / 1000));
   const pointing = audienceWindow && {onMouseMove: point, onPointerDown: point};
   const view = {displayId, size, lens};
