@@ -6,6 +6,7 @@ import {selectDisplay, setMirroring} from '../../actions/displays';
 import {MAIN} from '../../canvas/defaults';
 import Button from '../../controls/button';
 import Segmented from '../../controls/segmented';
+import {showToast} from '../../controls/toast';
 import {addDisplay, canAddDisplay} from '../../device/displays';
 import {
   useConnectedDisplays,
@@ -50,7 +51,10 @@ export default function DisplaySwitcher() {
             icon={Plus}
             label={t('screens.canvas.addDisplay')}
             style={styles.add}
-            onPress={() => addDisplay()}
+            onPress={() =>
+              addDisplay() ||
+              showToast({text: t('screens.canvas.popupBlocked'), isError: true})
+            }
           />
         )}
       </View>

@@ -12,6 +12,7 @@ import {useCanvas, useSelectedId} from '../../state/selectors';
 import {modeOptions} from '../parts/options';
 import Page, {column} from '../parts/page';
 import ActivateButton from './activate-button';
+import BlankHint from './blank-hint';
 import DisplaySwitcher from './display-switcher';
 
 const styles = StyleSheet.create({
@@ -48,6 +49,7 @@ export default function HomeScreen() {
           style={[styles.preview, {backgroundColor: card, borderColor: line}]}
         >
           <Preview displayId={id} />
+          <BlankHint displayId={id} />
         </View>
         <View style={[styles.controls, wide && styles.aside]}>
           {/* Activate stays in reach however long the choices grow. */}

@@ -20,6 +20,9 @@ export default {
     mode: 'Mode',
     display: 'Display',
     addDisplay: 'Add display',
+    popupBlocked: 'The browser blocked the new window. Allow pop-ups here.',
+    blankHint:
+      'Activate to draw, or choose a photo, a slide or the camera to draw over.',
     shows: 'This display shows',
     own: 'Own canvas',
     mirror: 'Mirror',

@@ -20,6 +20,10 @@ export default {
     mode: 'Modus',
     display: 'Skjerm',
     addDisplay: 'Ny skjerm',
+    popupBlocked:
+      'Nettleseren blokkerte det nye vinduet. Tillat popup-vinduer her.',
+    blankHint:
+      'Aktiver for å tegne, eller velg et bilde, et lysbilde eller kameraet å tegne over.',
     shows: 'Denne skjermen viser',
     own: 'Eget lerret',
     mirror: 'Speiling',
