@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 
-import {line, setUpApp} from './support/settled';
+import {line, setUpApp} from './support/app';
 import {eventually, offer} from './support/backdrops';
 import {storedRecords} from './support/stored';
 

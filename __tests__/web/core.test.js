@@ -1,4 +1,4 @@
-import {line, near, setUpApp} from './support/settled';
+import {line, near, setUpApp} from './support/app';
 import {
   QUARTERS,
   UPRIGHT,

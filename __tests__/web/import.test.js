@@ -2,7 +2,7 @@ import {mkdtempSync, rmSync, truncateSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
-import {line, setUpApp} from './support/settled';
+import {line, setUpApp} from './support/app';
 import {
   UPRIGHT,
   choose,

@@ -1,5 +1,5 @@
 import fixture from '../fixtures/format-1.json';
-import {drive, line, near, picture, setUpApp} from './support/settled';
+import {drive, line, near, picture, setUpApp} from './support/app';
 import {
   WHITE,
   eventually,

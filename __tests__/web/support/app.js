@@ -10,6 +10,10 @@ import {findChromium} from '../../../scripts/chromium';
 
 const BUILD = process.env.WEB_BUILD ?? join(__dirname, '../../../out');
 
+// As text: the page lacks the helpers that Babel compiles into async functions.
+const TWO_FRAMES =
+  'new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))';
+
 export const line = (from, to, count = 10) =>
   Array.from({length: count}, (_, i) => ({
     x: from.x + ((to.x - from.x) * i) / (count - 1),
@@ -33,11 +37,7 @@ export async function drive(page, scale) {
   const cdp = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     cdp.send('Input.dispatchTouchEvent', {type, touchPoints});
-  const frames = () =>
-    page.evaluate(async () => {
-      await new Promise(requestAnimationFrame);
-      await new Promise(requestAnimationFrame);
-    });
+  const frames = () => page.evaluate(TWO_FRAMES);
   const button = (name) =>
     page.getByRole('button', {name: new RegExp(`^${name}(,|$)`)}).first();
   const app = {
