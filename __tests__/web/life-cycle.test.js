@@ -1,4 +1,4 @@
-import {line} from './support/app';
+import {line, setUpApp} from './support/app';
 import {
   BLACK,
   BLUE,
@@ -11,14 +11,13 @@ import {
   listedExports,
   openTab,
   pickFiles,
-  setUpStage,
   shows,
   startDrawing,
   switchOn,
   toast,
 } from './support/stage';
 
-const open = setUpStage();
+const open = setUpApp();
 
 const stroke = (app, y) => app.drag(line({x: 80, y}, {x: 300, y}));
 

@@ -1,4 +1,4 @@
-import {line} from './support/app';
+import {line, setUpApp} from './support/app';
 import {
   BLACK,
   BLUE,
@@ -9,13 +9,12 @@ import {
   imageFile,
   listedExports,
   pickFiles,
-  setUpStage,
   shows,
   startDrawing,
 } from './support/stage';
 import {storedRecords} from './support/stored';
 
-const open = setUpStage();
+const open = setUpApp();
 
 const boxOf = (app, id = 'mini-panel') =>
   app.page.getByTestId(id).boundingBox();

@@ -26,14 +26,20 @@ function useFrames(live) {
   const [frames] = useState(() => createStore(() => ({trail: null})));
   useEffect(() => {
     let request = null;
+    // Each window has its own clock, and the points carry the pointing one's.
+    let skew = 0;
     const tick = () => {
-      const [{trail}, now] = [live.getState(), performance.now()];
+      const [{trail}, now] = [live.getState(), performance.now() + skew];
       const over = !trail || isOver(trail, now);
       request = over ? null : requestAnimationFrame(tick);
       frames.setState({trail: over ? null : trail, now});
     };
     const stop = live.subscribe((state, before) => {
-      if (state.trail !== before.trail) request ??= requestAnimationFrame(tick);
+      if (state.trail === before.trail) return;
+      if (state.trail?.held) {
+        skew = state.trail.points.at(-1).t - performance.now();
+      }
+      request ??= requestAnimationFrame(tick);
     });
     return () => {
       stop();

@@ -2,32 +2,12 @@
 import {readFileSync} from 'node:fs';
 import {PNG} from 'pngjs';
 
-import {drive, near, picture, setUpApp} from './app';
+import {drive, near, picture} from './app';
 
 export const RED = [217, 45, 32];
 export const BLUE = [29, 95, 232];
 export const WHITE = [255, 255, 255];
 export const BLACK = [0, 0, 0];
-
-// Sent as text, since the page lacks the helpers that Babel compiles in.
-function settling(app) {
-  const frames = () =>
-    app.page.evaluate(
-      'new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))',
-    );
-  async function drag([first, ...rest]) {
-    await app.touch('touchStart', first);
-    for (const point of rest) await app.touch('touchMove', point);
-    await app.touch('touchEnd');
-    await frames();
-  }
-  return {...app, frames, drag};
-}
-
-export function setUpStage() {
-  const open = setUpApp();
-  return async (options) => settling(await open(options));
-}
 
 /** Runs `check` until it stops throwing. */
 export async function eventually(check, deadline = Date.now() + 15000) {
@@ -123,5 +103,5 @@ export async function addDisplay(app, size, scale = 1) {
   await page.setViewportSize(size);
   await page.waitForLoadState();
   await toast(app, 'Display connected');
-  return settling(await drive(page, scale));
+  return drive(page, scale);
 }
