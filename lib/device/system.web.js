@@ -28,7 +28,11 @@ export function declareLanguage(tag) {
 
 export const watchLeaving = (listener) =>
   stopAll(
-    listen(window, {pagehide: () => listener()}),
+    // A write begun on pagehide can be dropped with the page, so start earlier.
+    listen(window, {
+      beforeunload: () => listener(),
+      pagehide: () => listener(),
+    }),
     listen(document, {visibilitychange: () => document.hidden && listener()}),
   );
 
