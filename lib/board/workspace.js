@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {deactivate, wake} from '../actions/canvas';
 import {attachBoard, watchBoardBack} from '../actions/shortcuts';
+import {MARGIN_COLOR} from '../canvas/colors';
 import {
   compose,
   grow,
@@ -23,7 +24,7 @@ import {
 import SheetModal from '../controls/sheet-modal';
 import {useKeyboardInset} from '../device/system';
 import {finishInput} from '../state/live';
-import {useAppState, useCanvas} from '../state/selectors';
+import {slideOf, useAppState, useCanvas} from '../state/selectors';
 import Toolkit from '../toolkit';
 import Buttons from './buttons';
 import DisplayScene from './display-scene';
@@ -36,6 +37,10 @@ import TextEditor from './text-editor';
 // On a narrow screen the toolkit keeps clear of the slide buttons.
 const NARROW = 520;
 const SLIDE_BAR = 56;
+// On a low one it keeps clear of the buttons in the top corner.
+const LOW = 340;
+const CORNER_BUTTONS = 96;
+const ROOM_FOR_BOTH = 600;
 
 const styles = StyleSheet.create({
   root: {flex: 1, overflow: 'hidden'},
@@ -78,9 +83,10 @@ export default function Workspace({
     return () => stops.forEach((stop) => stop());
   }, [displayId, focused, open, editing]);
 
-  // Above a soft keyboard there is room for the text or the toolkit, not both.
+  // A small screen or a soft keyboard leaves room for the text or the toolkit.
   const keyboard = useKeyboardInset();
-  const tucked = keyboard > 0 && editing && !editing.withToolkit;
+  const cramped = keyboard > 0 || size.height < ROOM_FOR_BOTH;
+  const tucked = cramped && editing && !editing.withToolkit;
   const toolkitShown = open.toolkit && !tucked;
   function openToolkit() {
     show('toolkit', true);
@@ -97,8 +103,16 @@ export default function Workspace({
   const crowded = canvas.slides.length > 1 && safe.width < NARROW;
   const dock = useMemo(() => {
     const area = grow(safe, safe.width < 340 ? -2 : -8);
-    return {...area, height: area.height - (crowded ? SLIDE_BAR : 0)};
+    const low = safe.height < LOW && safe.width >= NARROW;
+    return {
+      ...area,
+      width: area.width - (low ? CORNER_BUTTONS : 0),
+      height: area.height - (crowded ? SLIDE_BAR : 0),
+    };
   }, [safe, crowded]);
+
+  // Fills the gap under a scene that is lifted for typing.
+  const ground = slideOf(canvas).backdrop.color ?? MARGIN_COLOR;
 
   const pinch = pinchHandlers(displayId, lens);
   const common = {
@@ -121,7 +135,10 @@ export default function Workspace({
   );
 
   return (
-    <View style={styles.root} onPointerDown={common.onInput}>
+    <View
+      style={[styles.root, lift > 0 && {backgroundColor: ground}]}
+      onPointerDown={common.onInput}
+    >
       <View
         style={[styles.through, lift > 0 && {transform: [{translateY: -lift}]}]}
       >

@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: TARGET,
     minHeight: TARGET,
-    paddingHorizontal: 10,
+    paddingHorizontal: 5,
     borderRadius: 12,
     borderWidth: 3,
     alignItems: 'center',

@@ -52,7 +52,7 @@ export const differences = (a, b, slack, area = FREE) =>
 /** Compares lists or records of numbers, and shows both when they differ. */
 export function expectNear(actual, wanted, slack = 2) {
   const close = Object.entries(wanted).every(
-    ([key, value]) => Math.abs(actual?.[key] - value) <= slack,
+    ([key, value]) => actual && Math.abs(actual[key] - value) <= slack,
   );
   expect(close ? wanted : actual).toEqual(wanted);
 }
