@@ -34,12 +34,14 @@ function useFrames(live) {
       request = over ? null : requestAnimationFrame(tick);
       frames.setState({trail: over ? null : trail, now});
     };
-    const stop = live.subscribe((state, before) => {
-      if (state.trail === before.trail) return;
-      if (state.trail?.held) {
-        skew = state.trail.points.at(-1).t - performance.now();
-      }
+    const follow = ({trail}) => {
+      if (trail?.held) skew = trail.points.at(-1).t - performance.now();
       request ??= requestAnimationFrame(tick);
+    };
+    // An audience may appear while the presenter is already pointing.
+    if (live.getState().trail?.held) follow(live.getState());
+    const stop = live.subscribe((state, before) => {
+      if (state.trail !== before.trail) follow(state);
     });
     return () => {
       stop();
