@@ -1,15 +1,9 @@
 import PropTypes from 'prop-types';
 import {StyleSheet, View} from 'react-native';
 
-const styles = StyleSheet.create({window: {overflow: 'hidden'}});
+import {placed} from '../../canvas/geometry';
 
-export const placed = ({x, y, width, height}) => ({
-  position: 'absolute',
-  left: x,
-  top: y,
-  width,
-  height,
-});
+const styles = StyleSheet.create({window: {overflow: 'hidden'}});
 
 /** Shows only `area` of its children, which are laid out in a box of `size`. */
 export function Clip({area, size, children}) {

@@ -6,7 +6,8 @@ import {createStore, useStore} from 'zustand';
 
 import {markElements} from '../marks';
 import {Bitmap} from './bitmap';
-import {Clip, placed} from './clip';
+import {placed} from '../../canvas/geometry';
+import {Clip} from './clip';
 import {UNSEEN} from './unseen';
 
 const styles = StyleSheet.create({
