@@ -1,7 +1,6 @@
 import Grip from 'lucide-react-native/icons/grip-horizontal';
 import PaletteIcon from 'lucide-react-native/icons/palette';
 import PropTypes from 'prop-types';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -47,10 +46,11 @@ export default function MiniChrome({
   screen,
   lens,
   color,
+  picking,
+  onPicking,
   children,
 }) {
   const {t} = useTranslation();
-  const [picking, setPicking] = useState(false);
   const live = liveOf(displayId);
   const dragged = useStore(live, (state) => state.panel);
   const frame = dragged?.frame ?? settled;
@@ -127,7 +127,7 @@ export default function MiniChrome({
           icon={PaletteIcon}
           tint={color}
           label={t('board.borderColor')}
-          onPress={() => setPicking(true)}
+          onPress={() => onPicking(true)}
         />
       </View>
       {CORNERS.map(handle)}
@@ -136,13 +136,13 @@ export default function MiniChrome({
       <SheetModal
         visible={picking}
         title={t('board.borderColor')}
-        onClose={() => setPicking(false)}
+        onClose={() => onPicking(false)}
       >
         <Palette
           value={color}
           onChange={(miniBorderColor) => {
             updateCanvas(displayId, {miniBorderColor});
-            setPicking(false);
+            onPicking(false);
           }}
         />
       </SheetModal>
@@ -156,5 +156,7 @@ MiniChrome.propTypes = {
   screen: PropTypes.object.isRequired,
   lens: PropTypes.object.isRequired,
   color: PropTypes.string.isRequired,
+  picking: PropTypes.bool.isRequired,
+  onPicking: PropTypes.func.isRequired,
   children: PropTypes.node,
 };

@@ -21,6 +21,7 @@ import {
   miniInkView,
   safeRect,
 } from '../canvas/mini-frame';
+import {cancelConfirm} from '../controls/confirm';
 import SheetModal from '../controls/sheet-modal';
 import {useKeyboardInset} from '../device/system';
 import {finishInput} from '../state/live';
@@ -70,7 +71,10 @@ export default function Workspace({
   useEffect(() => {
     if (!focused) return undefined;
     function back() {
-      const top = ['guide', 'slides', 'toolkit'].find((name) => open[name]);
+      if (cancelConfirm()) return;
+      const top = ['guide', 'border', 'slides', 'toolkit'].find(
+        (name) => open[name],
+      );
       if (editing) finishInput();
       else if (top) show(top, false);
       else deactivate(displayId);
@@ -157,6 +161,8 @@ export default function Workspace({
             <MiniChrome
               {...{displayId, frame, screen, lens}}
               color={canvas.miniBorderColor}
+              picking={Boolean(open.border)}
+              onPicking={(shown) => show('border', shown)}
             >
               <View testID="mini-panel" style={placed(rect)}>
                 {surface}

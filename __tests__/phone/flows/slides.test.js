@@ -2,6 +2,8 @@ import {wait} from '../fakes/user';
 import {
   SAVE_MS,
   activate,
+  has,
+  key,
   launch,
   openCanvas,
   paths,
@@ -29,4 +31,19 @@ test('ink moves with a reordered slide, and deleting it asks first', async () =>
   await launch();
   await activate();
   expect(paths()).toEqual(first);
+});
+
+test('Escape closes a question or a palette before anything beneath it', async () => {
+  await openCanvas();
+  await tap('Slides', 'Blackboard');
+  await scribble();
+  await tap('Delete slide');
+  await key('Escape');
+  expect(says('Delete this slide and its ink?')).toBe(false);
+  expect(paths()).toHaveLength(1);
+  await tap('Close slides', 'Mini', 'Border color');
+  expect(has('Blue')).toBe(true);
+  await key('Escape');
+  expect(has('Blue')).toBe(false);
+  expect(has('Close canvas')).toBe(true);
 });
