@@ -1,4 +1,5 @@
 import {MAIN, newCanvas} from '../canvas/defaults';
+import {NO_INSETS} from '../canvas/geometry';
 import {newId} from '../canvas/ids';
 import {showToast} from '../controls/toast';
 import {finishInput} from '../state/live';
@@ -7,8 +8,6 @@ import {settingsFor} from '../state/selectors';
 import {store, update} from '../state/store';
 import {complain, message} from './notify';
 import {refit} from './view';
-
-const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 
 /** Loads a display's canvas, or gives it a new one. */
 export async function openCanvas(id) {

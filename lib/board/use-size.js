@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
+import {NO_INSETS} from '../canvas/geometry';
 
 /** A view's size, once it has one, and the `onLayout` that measures it. */
 export default function useSize() {

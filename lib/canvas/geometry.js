@@ -2,6 +2,8 @@
 
 export const IDENTITY = {scale: 1, x: 0, y: 0};
 
+export const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
+
 export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
 export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
