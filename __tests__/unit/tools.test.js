@@ -123,11 +123,11 @@ describe('strokes', () => {
         wave.map((point) => ({...point, pressure})),
         {style: {opacity: 0.5}},
       );
-      const {pieces, tail, tailBox, opacity} = gesture.shown().draft;
-      const marks = [...pieces.flat(), ...tail];
+      const {pieces, tail, opacity} = gesture.shown().draft;
+      const marks = [...pieces.flat(), ...tail.marks];
       expect(opacity).toBe(0.5);
       expect(marks.every((mark) => mark.opacity === 1)).toBe(true);
-      expect(tailBox.width).toBeLessThan(100);
+      expect(tail.box.width).toBeLessThan(100);
       const [whole] = marksOf(gesture.end().add);
       const apart = callsOf(whole.trace)
         .filter((call, i) => call.length > 1 && i % 7 === 0)

@@ -96,13 +96,11 @@ export default function TextEditor({
       onClose();
     };
     // An audience sees the words as they are typed.
-    const tail = marksOf(finished);
     const draft = {
       typed: true,
       opacity: 1,
       pieces: [],
-      tail,
-      tailBox: paintedBoundsOf(finished),
+      tail: {marks: marksOf(finished), box: paintedBoundsOf(finished)},
     };
     live.setState({hiddenId: original?.id ?? null, draft});
   });

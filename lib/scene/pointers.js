@@ -4,8 +4,9 @@ import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {placed, toScreen} from '../canvas/geometry';
+import {placed} from '../canvas/geometry';
 import {squareAround} from '../canvas/outlines';
+import {Follower} from '../device/live-marks';
 import {platformStyles} from '../device/system';
 import {Pieces} from './vectors';
 
@@ -45,28 +46,22 @@ export function FadingInk({live, area, view}) {
 
 FadingInk.propTypes = propTypes;
 
+const centerOf = ({spotlight}) => spotlight?.center;
+
 export function Spotlight({live, area, view}) {
-  const spot = useStore(live, (state) => state.spotlight);
-  if (!spot) return null;
+  const hole = useStore(live, ({spotlight}) => spotlight?.radius);
+  const opacity = useStore(live, ({spotlight}) => spotlight?.opacity);
+  if (!hole) return null;
   // A ring so thick that its border covers the screen: plain views, no raster.
   const shade = Math.ceil(Math.hypot(area.width, area.height));
-  const radius = spot.radius * view.scale + shade;
+  const radius = hole * view.scale + shade;
   const ring = {
+    ...placed(squareAround({x: 0, y: 0}, radius)),
     borderRadius: radius,
     borderWidth: shade,
-    borderColor: `rgba(0, 0, 0, ${spot.opacity})`,
+    borderColor: `rgba(0, 0, 0, ${opacity})`,
   };
-  const {x, y} = toScreen(view, spot.center);
-  return (
-    <View
-      style={[
-        placed(squareAround({x: 0, y: 0}, radius)),
-        platformStyles.ownLayer,
-        ring,
-        {transform: [{translateX: x}, {translateY: y}]},
-      ]}
-    />
-  );
+  return <Follower source={live} select={centerOf} view={view} style={ring} />;
 }
 
 Spotlight.propTypes = propTypes;

@@ -8,7 +8,6 @@ import {clearDraft} from './shared/draft';
 import {createInkIndex} from './shared/ink-index';
 
 const VEIL_OPACITY = 0.75;
-const NO_MARKS = [];
 
 const itemsNear = createInkIndex(paintedBoundsOf);
 
@@ -22,8 +21,6 @@ function begin({point, style, ink, live, veil}) {
     under: false,
     opacity: VEIL_OPACITY,
     pieces: [],
-    tail: NO_MARKS,
-    tailBox: grow(boundsOf([point]), reach),
   };
 
   function move(to) {

@@ -1,4 +1,5 @@
 import {isTextField, listen} from './listen';
+import {keepNextTap} from './next-tap';
 
 const BUTTON = {middle: 1, secondary: 2};
 // By deltaMode: pixels, lines and pages.
@@ -122,10 +123,11 @@ export function trackPointers(element, report) {
       wheel,
       contextmenu: prevent,
       dragstart: prevent,
-      // Chrome takes a quick stroke for a fling, and the next tap for its stop.
-      touchstart: prevent,
-      // The click that follows a tap would land on whatever the tap opened.
-      touchend: prevent,
+      touchend(event) {
+        // The click that follows a tap would land on whatever the tap opened.
+        prevent(event);
+        keepNextTap();
+      },
     },
     {passive: false},
   );

@@ -12,8 +12,7 @@ export const showItem = (live, tool, item) =>
       under: tool.layer === 'under',
       opacity: item.opacity,
       pieces: NO_PIECES,
-      tail: tool.marks(opaque(item)),
-      tailBox: tool.paintedBounds(item),
+      tail: {marks: tool.marks(opaque(item)), box: tool.paintedBounds(item)},
     },
   });
 

@@ -50,8 +50,10 @@ export function followStroke(
         under,
         opacity: style.opacity,
         pieces,
-        tail: [strokeMark(all, look, from)],
-        tailBox: grow(tailBox, WIDEST * style.size),
+        tail: {
+          marks: [strokeMark(all, look, from)],
+          box: grow(tailBox, WIDEST * style.size),
+        },
       },
     });
   }
