@@ -97,9 +97,9 @@ export default function TextEditor({
     };
     // An audience sees the words as they are typed.
     const draft = {
+      id: finished.id,
       typed: true,
       opacity: 1,
-      pieces: [],
       tail: {marks: marksOf(finished), box: paintedBoundsOf(finished)},
     };
     live.setState({hiddenId: original?.id ?? null, draft});

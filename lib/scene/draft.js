@@ -1,45 +1,65 @@
 import PropTypes from 'prop-types';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {placed} from '../canvas/geometry';
-import {LiveMarks} from '../device/live-marks';
+import {LivePiece, LivePieces} from '../device/live';
 import {platformStyles} from '../device/system';
-import {Pieces} from './vectors';
 
-const tailOf = ({draft}) => draft?.tail;
+function selectorsFor(id) {
+  const find = ({draft, lifted}) =>
+    [draft, lifted].find((one) => one?.id === id);
+  return {
+    opacity: (state) => find(state)?.opacity,
+    pieces: (state) => find(state)?.pieces,
+    tail: (state) => find(state)?.tail,
+  };
+}
 
-/** The mark under the finger. Opacity is the layer's, for one even tone. */
-export default function Draft({live, under, stale, typing, area, view}) {
-  // Erased items stay veiled until the picture beneath has dropped them.
-  const isShown = (draft) =>
-    draft &&
-    Boolean(draft.under) === under &&
-    (!draft.erased || stale.has(draft.erased)) &&
-    !(typing && draft.typed);
-  const pieces = useStore(live, ({draft}) => isShown(draft) && draft.pieces);
-  const opacity = useStore(live, ({draft}) =>
-    isShown(draft) ? draft.opacity : 1,
-  );
-  if (under && !pieces) return null;
+/** Opacity is the layer's, for one even tone. */
+function Draft({id, live, area, view}) {
+  const select = useMemo(() => selectorsFor(id), [id]);
+  const opacity = useStore(live, select.opacity);
+  const where = {source: live, area, view};
   return (
     <View
       needsOffscreenAlphaCompositing
       style={[placed(area), platformStyles.ownLayer, {opacity}]}
     >
-      {pieces && <Pieces pieces={pieces} area={area} view={view} />}
-      {pieces && (
-        <LiveMarks source={live} select={tailOf} area={area} view={view} />
-      )}
+      <LivePieces select={select.pieces} opaque={opacity === 1} {...where} />
+      <LivePiece select={select.tail} {...where} />
     </View>
   );
 }
 
 Draft.propTypes = {
+  id: PropTypes.string.isRequired,
   live: PropTypes.object.isRequired,
-  under: PropTypes.bool.isRequired,
-  stale: PropTypes.object.isRequired,
-  typing: PropTypes.bool,
   area: PropTypes.object.isRequired,
   view: PropTypes.object.isRequired,
+};
+
+/** One layer's mark under the finger, over any draft that stands in for an item. */
+export default function Drafts({under, standIn, stale, typing, ...where}) {
+  const id = useStore(
+    where.live,
+    ({draft}) =>
+      draft &&
+      Boolean(draft.under) === under &&
+      // Erased items stay veiled until the picture beneath has dropped them.
+      (!draft.erased || stale.has(draft.erased)) &&
+      !(typing && draft.typed) &&
+      draft.id,
+  );
+  return [standIn?.under === under && standIn.id, id]
+    .filter(Boolean)
+    .map((key) => <Draft key={key} id={key} {...where} />);
+}
+
+Drafts.propTypes = {
+  under: PropTypes.bool.isRequired,
+  standIn: PropTypes.object,
+  stale: PropTypes.object.isRequired,
+  typing: PropTypes.bool,
 };

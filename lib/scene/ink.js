@@ -14,7 +14,7 @@ import {IDLE_RESOLUTION} from '../canvas/limits';
 import {EMPTY, difference, itemsOf, lengthOf, without} from '../canvas/list';
 import {Picture, VECTOR_LIMIT} from '../device/painter';
 import {platformStyles} from '../device/system';
-import Draft from './draft';
+import Drafts from './draft';
 import {LAYERS, RECENT, createInkCache, hold} from './ink-cache';
 import Laser from './laser';
 import {FadingInk, Spotlight} from './pointers';
@@ -104,8 +104,11 @@ function Ink({
     if (ready) onReady?.();
   }, [ready, onReady]);
 
+  const lifted = useStore(live, (state) => state.lifted);
+  const standIn = lifted && lifted.item === vectors.at(-1) ? lifted : undefined;
   const settled =
     Math.floor(Math.max(0, vectors.length - RECENT) / GROUP) * GROUP;
+  const recent = vectors.slice(settled, standIn && -1);
   const where = {area, view};
   return (
     <>
@@ -124,9 +127,10 @@ function Ink({
             />
           )}
           <Items items={vectors.slice(0, settled).filter(inLayer)} {...where} />
-          <Items items={vectors.slice(settled).filter(inLayer)} {...where} />
+          <Items items={recent.filter(inLayer)} {...where} />
           {index > 0 && <FadingInk live={live} {...where} />}
-          <Draft
+          <Drafts
+            standIn={standIn}
             live={live}
             under={index === 0}
             stale={stale}

@@ -6,7 +6,7 @@ import {createStore, useStore} from 'zustand';
 import {PALETTE} from '../canvas/colors';
 import {distance, placed} from '../canvas/geometry';
 import {squareAround} from '../canvas/outlines';
-import {Follower, LiveMarks} from '../device/live-marks';
+import {Follower, LivePiece} from '../device/live';
 import {platformStyles} from '../device/system';
 import {FADE_STEPS, laserMarks, strengthAt} from './laser-marks';
 
@@ -42,23 +42,29 @@ function frameOf(trail, now, before) {
   };
 }
 
-/** The trail as of each frame. No frame is asked for once it has faded. */
+/** The trail as it moves and fades. No timer runs once it has faded. */
 function useFrames(live) {
   const [frames] = useState(() => createStore(() => UNLIT));
   useEffect(() => {
-    let request = null;
+    let timer = null;
     // Each window has its own clock, and the points carry the pointing one's.
     let skew = 0;
-    const tick = () => {
-      const [{trail}, now] = [live.getState(), performance.now() + skew];
-      const over = !trail || isOver(trail, now);
-      request = over ? null : requestAnimationFrame(tick);
-      frames.setState((before) => (over ? UNLIT : frameOf(trail, now, before)));
-    };
-    const follow = ({trail}) => {
+    function show(trail, now) {
+      if (!trail || isOver(trail, now)) {
+        timer = clearInterval(timer);
+        frames.setState(UNLIT);
+        return;
+      }
+      timer ??= setInterval(
+        () => show(live.getState().trail, performance.now() + skew),
+        trail.trailMs / FADE_STEPS,
+      );
+      frames.setState((before) => frameOf(trail, now, before));
+    }
+    function follow({trail}) {
       if (trail?.held) skew = trail.points.at(-1).t - performance.now();
-      request ??= requestAnimationFrame(tick);
-    };
+      show(trail, performance.now() + skew);
+    }
     // An audience may appear while the presenter is already pointing.
     if (live.getState().trail?.held) follow(live.getState());
     const stop = live.subscribe((state, before) => {
@@ -66,7 +72,7 @@ function useFrames(live) {
     });
     return () => {
       stop();
-      if (request !== null) cancelAnimationFrame(request);
+      clearInterval(timer);
     };
   }, [live, frames]);
   return frames;
@@ -89,7 +95,7 @@ export default function Laser({live, area, view}) {
   return (
     <>
       <View style={[placed(area), platformStyles.ownLayer]}>
-        <LiveMarks source={frames} select={bandsOf} area={area} view={view} />
+        <LivePiece source={frames} select={bandsOf} area={area} view={view} />
       </View>
       <Follower source={frames} select={headOf} view={view} style={head} />
     </>

@@ -6,9 +6,8 @@ import {useStore} from 'zustand';
 
 import {placed} from '../canvas/geometry';
 import {squareAround} from '../canvas/outlines';
-import {Follower} from '../device/live-marks';
+import {Follower, LivePieces} from '../device/live';
 import {platformStyles} from '../device/system';
-import {Pieces} from './vectors';
 
 const LINGER_MS = 2000;
 const FADE_MS = 400;
@@ -18,6 +17,8 @@ const propTypes = {
   area: PropTypes.object.isRequired,
   view: PropTypes.object.isRequired,
 };
+
+const piecesOf = ({fading}) => fading?.pieces;
 
 export function FadingInk({live, area, view}) {
   const fading = useStore(live, (state) => state.fading);
@@ -39,7 +40,7 @@ export function FadingInk({live, area, view}) {
   if (!fading) return null;
   return (
     <View style={[placed(area), platformStyles.ownLayer, {opacity}]}>
-      <Pieces pieces={fading.pieces} area={area} view={view} />
+      <LivePieces source={live} select={piecesOf} area={area} view={view} />
     </View>
   );
 }

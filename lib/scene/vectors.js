@@ -7,30 +7,9 @@ import {SheetSvg, markElements} from '../device/marks';
 import {platformStyles} from '../device/system';
 import {marksOf} from '../tools';
 
-const Piece = memo(({marks}) => markElements(marks));
 const Item = memo(({item}) => markElements(marksOf(item)));
 
-Piece.propTypes = {marks: PropTypes.array.isRequired};
 Item.propTypes = {item: PropTypes.object.isRequired};
-
-function PieceList({pieces, area, view}) {
-  if (!pieces.length) return null;
-  return (
-    <SheetSvg rect={area} view={view}>
-      {pieces.map((marks, index) => (
-        <Piece key={index} marks={marks} />
-      ))}
-    </SheetSvg>
-  );
-}
-
-PieceList.propTypes = {
-  pieces: PropTypes.array.isRequired,
-  area: PropTypes.object.isRequired,
-  view: PropTypes.object.isRequired,
-};
-
-export const Pieces = memo(PieceList);
 
 function ItemList({items, area, view}) {
   if (!items.length) return null;

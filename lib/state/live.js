@@ -7,6 +7,7 @@ const lives = shared('lives', () => new Map());
 
 export const NOTHING_LIVE = {
   draft: null,
+  lifted: null,
   trail: null,
   fading: null,
   spotlight: null,

@@ -2,6 +2,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 
 import {PALETTE} from '../canvas/colors';
 import {boundsOf, grow} from '../canvas/geometry';
+import {newId} from '../canvas/ids';
 import {SIZE} from '../canvas/limits';
 import {marksOf, paintedBoundsOf, touches} from './items';
 import {clearDraft} from './shared/draft';
@@ -16,12 +17,12 @@ function begin({point, style, ink, live, veil}) {
   const reach = style.size / 2;
   const doomed = new Set();
   const veiled = (mark) => ({...mark, color: veil, opacity: 1});
+  const veilOver = (item) => ({
+    marks: marksOf(item).map(veiled),
+    box: paintedBoundsOf(item),
+  });
   let at = point;
-  let draft = {
-    under: false,
-    opacity: VEIL_OPACITY,
-    pieces: [],
-  };
+  let draft = {id: newId(), opacity: VEIL_OPACITY, pieces: []};
 
   function move(to) {
     const sweep = {from: at, to};
@@ -33,7 +34,7 @@ function begin({point, style, ink, live, veil}) {
     for (const item of hits) doomed.add(item);
     draft = {
       ...draft,
-      pieces: [...draft.pieces, hits.flatMap(marksOf).map(veiled)],
+      pieces: [...draft.pieces, ...hits.map(veilOver)],
     };
     live.setState({draft});
   }

@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import {PALETTE} from '../canvas/colors';
 import {SIZE} from '../canvas/limits';
 import {followStroke} from './shared/stroke';
-import {strokeMark} from './shared/stroke-marks';
+import {strokePiece} from './shared/stroke-marks';
 
 /** Ink that is never kept. All of it fades together after the last stroke. */
 export const fading = {
@@ -29,7 +29,7 @@ export const fading = {
     return {
       move: stroke.move,
       end() {
-        lift([...shown(), [strokeMark(stroke.points(), style)]]);
+        lift([...shown(), strokePiece(stroke.points(), style)]);
       },
       cancel: () => lift(shown()),
     };

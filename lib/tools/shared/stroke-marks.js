@@ -1,6 +1,7 @@
 import {getStrokeOutlinePoints, getStrokePoints} from 'perfect-freehand';
 
 import {curveThrough} from '../../canvas/curve';
+import {boundsOf, grow} from '../../canvas/geometry';
 import {disc} from '../../canvas/outlines';
 
 /** A long stroke is traced in pieces of this many steps. */
@@ -56,3 +57,17 @@ export function strokeMark(points, look, from = 0, to = points.length - 1) {
   const trace = curveThrough(around, from - start, to - start);
   return {trace, color, opacity, width: size, cap};
 }
+
+/** The same mark as a piece of a draft, with the box that it paints within. */
+export const strokePiece = (
+  points,
+  look,
+  from = 0,
+  to = points.length - 1,
+) => ({
+  marks: [strokeMark(points, look, from, to)],
+  box: grow(
+    boundsOf(points.slice(Math.max(from - 1, 0), to + 2)),
+    WIDEST * look.size,
+  ),
+});

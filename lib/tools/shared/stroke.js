@@ -1,17 +1,18 @@
 import * as v from 'valibot';
 
 import {createSampler, curveThrough} from '../../canvas/curve';
-import {boundsOf, distance, grow} from '../../canvas/geometry';
+import {distance, grow} from '../../canvas/geometry';
 import {outlineNear} from '../../canvas/hit';
+import {newId} from '../../canvas/ids';
 import {
   isPacked,
   packPoints,
   packedBounds,
   unpackPoints,
 } from '../../canvas/points';
-import {clearDraft} from './draft';
+import {clearDraft, liftDraft} from './draft';
 import {newItem} from './item';
-import {PIECE, WIDEST, strokeMark} from './stroke-marks';
+import {PIECE, WIDEST, strokeMark, strokePiece} from './stroke-marks';
 
 const STEP = 2;
 
@@ -28,6 +29,7 @@ export function followStroke(
     pressed ? {x, y, t, pressure} : {x, y, t};
   const sampler = createSampler(sampleOf(point), step);
   const look = {...style, opacity: 1, cap};
+  const id = newId();
   let latest = sampler.points[0];
   let pieces = [];
   let straight = false;
@@ -42,20 +44,10 @@ export function followStroke(
     const all = points();
     let from = pieces.length * PIECE;
     for (; all.length - UNSETTLED >= from + PIECE; from += PIECE) {
-      pieces = [...pieces, [strokeMark(all, look, from, from + PIECE)]];
+      pieces = [...pieces, strokePiece(all, look, from, from + PIECE)];
     }
-    const tailBox = boundsOf(all.slice(Math.max(from - 1, 0)));
-    live.setState({
-      draft: {
-        under,
-        opacity: style.opacity,
-        pieces,
-        tail: {
-          marks: [strokeMark(all, look, from)],
-          box: grow(tailBox, WIDEST * style.size),
-        },
-      },
-    });
+    const tail = strokePiece(all, look, from);
+    live.setState({draft: {id, under, opacity: style.opacity, pieces, tail}});
   }
 
   show();
@@ -79,8 +71,9 @@ export function followStroke(
 export const keepStroke = (id, {style, live}, stroke) => ({
   move: stroke.move,
   end() {
-    clearDraft(live);
-    return {add: newItem(id, style, {points: packPoints(stroke.points())})};
+    const item = newItem(id, style, {points: packPoints(stroke.points())});
+    liftDraft(live, item);
+    return {add: item};
   },
   cancel: () => clearDraft(live),
 });
