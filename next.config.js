@@ -2,6 +2,17 @@ const path = require('node:path');
 
 const inProject = (file) => path.join(__dirname, file);
 
+// Parts of libraries that the app never uses, and would set up on each start.
+const TRIMS = {
+  color$: inProject('lib/device/web/color.js'),
+  'react-native-svg$': 'react-native-svg/lib/module/elements.web.js',
+  './components/AnimatedFlatList.js': false,
+  './components/AnimatedSectionList.js': false,
+  // Every animation but the fades that open a modal.
+  [require.resolve('react-native-animatable/definitions')]:
+    'react-native-animatable/definitions/fading-entrances.js',
+};
+
 module.exports = {
   output: 'export',
   outputFileTracingRoot: __dirname,
@@ -22,6 +33,7 @@ module.exports = {
     const {alias, extensions} = config.resolve;
     Object.assign(alias, {
       'react-native$': inProject('lib/device/web/react-native.js'),
+      ...TRIMS,
       // The app is never prerendered.
       ...(isServer && {[inProject('App')]: false}),
     });
@@ -32,6 +44,13 @@ module.exports = {
         ...(!isServer && {global: 'globalThis'}),
       }),
     );
-    return config;
+    if (dev || isServer) return config;
+    // With one page, the build needs neither Next's client nor its router.
+    const entry = async () => {
+      const entries = await config.entry();
+      entries['pages/_app'].pop();
+      return {...entries, main: [inProject('main.web.js')]};
+    };
+    return {...config, entry};
   },
 };

@@ -1,13 +1,13 @@
 import Head from 'next/head';
-import {lazy, Suspense, useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {flushSync} from 'react-dom';
 
-const App = lazy(() => import('../App'));
+import App from '../App';
 
 export default function Page() {
   // The app needs a browser, so it stays out of the prerender.
   const [isShown, setShown] = useState(false);
-  useEffect(() => {
+  useLayoutEffect(() => {
     setShown(true);
     // A closing audience window must let go of its opener's stores and camera.
     const leave = ({persisted}) => {
@@ -26,7 +26,7 @@ export default function Page() {
           content="width=device-width, initial-scale=1, viewport-fit=cover"
         />
       </Head>
-      <Suspense>{isShown && <App />}</Suspense>
+      {isShown && <App />}
     </>
   );
 }
