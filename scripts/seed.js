@@ -1,25 +1,8 @@
-// Reads {width, height, items} on standard input and prints the keys and values
-// that the app saves for a main canvas holding those items.
+// Reads {width, height, items, mode?} on standard input and prints the keys and
+// values that the app saves for a main canvas holding those items.
 const fs = require('node:fs');
-const Module = require('node:module');
-const path = require('node:path');
 
-const {transformFileSync} = require('@babel/core');
-
-const LIB = path.join(__dirname, '..', 'lib') + path.sep;
-
-// lib/ is written for bundlers: ES modules, imported without extensions.
-/* eslint-disable no-underscore-dangle */
-const loadPlain = Module._extensions['.js'];
-Module._extensions['.js'] = (loading, file) =>
-  file.startsWith(LIB)
-    ? loading._compile(
-        transformFileSync(file, {cwd: path.dirname(LIB)}).code,
-        file,
-      )
-    : loadPlain(loading, file);
-/* eslint-enable no-underscore-dangle */
-
+require('./load-lib');
 const {createArchive} = require('../lib/canvas/archive');
 const {
   DEFAULT_SETTINGS,
@@ -29,23 +12,13 @@ const {
 } = require('../lib/canvas/defaults');
 const {sheetOf} = require('../lib/canvas/history');
 const {EMPTY, append} = require('../lib/canvas/list');
-const {packPoints} = require('../lib/canvas/points');
 const {recordsOf} = require('../lib/canvas/records');
-const {laidOut} = require('../lib/canvas/text-layout');
+const {storedItem} = require('./stored-item');
 
-/** Adds what the app works out while drawing. Text breaks at newlines only. */
-function stored(item) {
-  if (item.points) return {...item, points: packPoints(item.points)};
-  if (item.tool === 'arrow')
-    return {head: Math.max(10, 3 * item.size), ...item};
-  if (item.tool !== 'text') return item;
-  const {fontSize: size = item.size, ...rest} = item;
-  return laidOut({...rest, size, font: item.font.toLowerCase()}, null, 1);
-}
-
-async function seed({width, height, items}) {
+async function seed({width, height, items, mode}) {
   const values = new Map();
-  const canvas = newCanvas({width, height});
+  const canvas = newCanvas({width, height}, mode);
+  const sheetId = mode === 'mini' ? canvas.miniId : canvas.slideId;
   const archive = createArchive({
     get: (key) => values.get(key) ?? null,
     set: (key, value) => values.set(key, value),
@@ -57,7 +30,7 @@ async function seed({width, height, items}) {
       displays: [],
       canvases: {[MAIN]: canvas},
       toolkits: {[MAIN]: DEFAULT_TOOLKIT},
-      sheets: {[canvas.slideId]: sheetOf(append(EMPTY, items.map(stored)))},
+      sheets: {[sheetId]: sheetOf(append(EMPTY, items.map(storedItem)))},
       exports: EMPTY,
     }),
   );
