@@ -114,6 +114,51 @@ test('no run of failed saves, undos and restarts mixes two states', async () => 
   });
 });
 
+async function saveInSlices(archive, state) {
+  let slices = 0;
+  while (await archive.writeAhead(records(state))) slices++;
+  await archive.save(records(state));
+  return slices;
+}
+
+test('a large change is saved in slices, and a cut leaves no trace of it', async () => {
+  const large = {...FIRST, a: append(EMPTY, numbers(0, 64 * 40))};
+  for (let room = 0, done = false; !done; room++) {
+    const store = newStore();
+    await createArchive(store).save(records(large));
+    const {archive, state} = await launch(store);
+    const after = edited(state, 9);
+    store.room = room;
+    const saving = saveInSlices(archive, after);
+    done = await succeeds(saving);
+    if (done) expect(await saving).toBe(2);
+
+    store.room = Infinity;
+    const found = await launch(store);
+    expect((done ? [after] : [state, after]).map(plain)).toContain(
+      plain(found.state),
+    );
+    expect(found.damaged).toEqual([]);
+    // The chunks of the last slice are the save's own, and it has no list of them.
+    await found.archive.save(records(found.state));
+    expect(store.values.size - records(found.state).size).toBeLessThan(17);
+  }
+});
+
+test('undoing a large change whose save failed loses nothing', async () => {
+  const large = {...FIRST, a: append(EMPTY, numbers(0, 64 * 40))};
+  for (let room = 0; room < 40; room++) {
+    const store = newStore();
+    await createArchive(store).save(records(large));
+    const {archive, state} = await launch(store);
+    store.room = 0;
+    await succeeds(archive.save(records(edited(state, 9))));
+    store.room = room;
+    await succeeds(saveInSlices(archive, state));
+    expect(plain((await launch(store)).state)).toBe(plain(state));
+  }
+});
+
 test('the cost of a save follows the change', async () => {
   const store = newStore();
   const archive = createArchive(store);

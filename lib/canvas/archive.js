@@ -9,6 +9,9 @@ import * as schemas from './schemas';
 // Stands for a stored value that no state equals, so the next save replaces it.
 const OUTDATED = {};
 
+// Chunks read or written in one turn, which is about 10 ms of work.
+const SLICE = 16;
+
 /** What one or more reads found. Nothing changes until it is adopted. */
 export const newFindings = () => ({records: [], damaged: []});
 
@@ -17,6 +20,7 @@ export function createArchive(store) {
   const unconfirmed = new Map();
   const asides = new Map();
   let unfinished = new Map();
+  let ahead = [];
   let saves = 0;
 
   async function readData(key, schema, findings) {
@@ -41,12 +45,17 @@ export function createArchive(store) {
     const ids = await readData(key, schemas.chunkIds, findings);
     if (!ids) return EMPTY;
     const schema = v.pipe(v.array(itemSchema), v.nonEmpty());
-    const chunks = await Promise.all(
-      [...new Set(ids)].map(async (id) => ({
-        id,
-        items: await readData(KEYS.chunk(id), schema, findings),
-      })),
-    );
+    const readChunk = async (id) => ({
+      id,
+      items: await readData(KEYS.chunk(id), schema, findings),
+    });
+    const unread = [...new Set(ids)];
+    const chunks = [];
+    while (unread.length) {
+      chunks.push(
+        ...(await Promise.all(unread.splice(0, SLICE).map(readChunk))),
+      );
+    }
     const list = chunks.filter((chunk) => chunk.items);
     findings.records.push(...listRecords(listId, list));
     if (list.length < ids.length) {
@@ -79,6 +88,25 @@ export function createArchive(store) {
       ...changes,
       [KEYS.journal, null],
     ];
+  }
+
+  async function write(writes, keys, records) {
+    const number = ++saves;
+    for (const key of keys) {
+      unconfirmed.set(key, number);
+      if (records.has(key)) written.set(key, records.get(key));
+      else written.delete(key);
+    }
+    await Promise.all(
+      writes.map(([key, text]) =>
+        text === null ? store.remove(key) : store.set(key, text),
+      ),
+    );
+    unfinished = new Map();
+    for (const [key] of writes) {
+      asides.delete(key);
+      if (unconfirmed.get(key) === number) unconfirmed.delete(key);
+    }
   }
 
   return {
@@ -114,23 +142,29 @@ export function createArchive(store) {
     async save(records) {
       const keys = changedKeys(records);
       if (!keys.size && !unfinished.size) return;
-      const writes = plan(keys, records);
-      const number = ++saves;
-      for (const key of keys) {
-        unconfirmed.set(key, number);
-        if (records.has(key)) written.set(key, records.get(key));
-        else written.delete(key);
-      }
-      await Promise.all(
-        writes.map(([key, text]) =>
-          text === null ? store.remove(key) : store.set(key, text),
-        ),
+      ahead = [];
+      await write(plan(keys, records), keys, records);
+    },
+
+    /**
+     * Stores a slice of the new chunks of a large change, and resolves to
+     * whether it did. Until a save names them, the journal has them removed.
+     */
+    async writeAhead(records) {
+      if (unconfirmed.size || unfinished.size || asides.size) return false;
+      const fresh = [...records.keys()].filter(
+        (key) => isChunkKey(key) && !written.has(key),
       );
-      unfinished = new Map();
-      for (const [key] of writes) {
-        asides.delete(key);
-        if (unconfirmed.get(key) === number) unconfirmed.delete(key);
-      }
+      if (fresh.length <= SLICE) return false;
+      const keys = fresh.slice(0, SLICE);
+      ahead = [...ahead, ...keys.map((key) => [key, null])];
+      const chunks = keys.map((key) => [key, encode(key, records.get(key))]);
+      await write(
+        [[KEYS.journal, encode(KEYS.journal, ahead)], ...chunks],
+        keys,
+        records,
+      );
+      return true;
     },
   };
 }

@@ -72,7 +72,16 @@ function createPersistence() {
     return saved;
   }
 
-  const saveSoon = debounce(saveNow, SAVE_AFTER_MS, {
+  // A failure here shows again in the save that follows.
+  async function saveInSlices() {
+    const writeSlice = () =>
+      archive.writeAhead(recordsOf(store.getState())).catch(() => false);
+    let hasMore = loaded;
+    while (hasMore) hasMore = await writeSlice();
+    return saveNow();
+  }
+
+  const saveSoon = debounce(saveInSlices, SAVE_AFTER_MS, {
     maxWait: SAVE_AT_LEAST_MS,
   });
 
