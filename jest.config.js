@@ -9,8 +9,6 @@ const UNCOMPILED = [
   'd3-path',
   'image-meta',
   'nanoid',
-  'quickselect',
-  'rbush',
   'standard-navigation',
 ];
 

@@ -1,4 +1,5 @@
 /* global __webpack_modules__ */
+/* eslint-disable camelcase, no-underscore-dangle -- the bundlers' own names */
 // Mounts the one page of a build. Next's own client, with its router, would add
 // a tenth to the start-up time.
 import {createRoot} from 'react-dom/client';
@@ -10,7 +11,6 @@ function forgetSetUp() {
 }
 
 // Each page's script reports here.
-// eslint-disable-next-line no-underscore-dangle
 window.__NEXT_P = {
   push([route, load]) {
     if (route !== '/') return;

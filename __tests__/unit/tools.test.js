@@ -124,7 +124,7 @@ describe('strokes', () => {
         {style: {opacity: 0.5}},
       );
       const {pieces, tail, opacity} = gesture.shown().draft;
-      const marks = [...pieces.flat(), ...tail.marks];
+      const marks = [...pieces, tail].flatMap((piece) => piece.marks);
       expect(opacity).toBe(0.5);
       expect(marks.every((mark) => mark.opacity === 1)).toBe(true);
       expect(tail.box.width).toBeLessThan(100);
@@ -232,9 +232,9 @@ describe('eraser', () => {
     const ink = inkOf(line);
     const gesture = start('eraser', sweep, {ink});
     expect(gesture.end()).toEqual({remove: [line]});
-    expect(gesture.shown().draft).toMatchObject({
-      erased: line,
-      pieces: [[{color: '#ffffff'}]],
+    expect(gesture.shown().veil).toMatchObject({
+      erased: [line],
+      pieces: [{marks: [{color: '#ffffff'}]}],
     });
     expect(drag('eraser', sweep, {ink: without(ink, [line])})).toBeUndefined();
     expect(drag('eraser', sweep, {ink})).toEqual({remove: [line]});

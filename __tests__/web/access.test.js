@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 
-import {line, setUpApp} from './support/app';
-import {eventually, offer} from './support/backdrops';
+import {eventually, line, setUpApp} from './support/app';
+import {offer} from './support/backdrops';
 import {storedRecords} from './support/stored';
 
 const open = setUpApp();

@@ -1,10 +1,9 @@
-import {line, setUpApp} from './support/app';
+import {eventually, line, setUpApp} from './support/app';
 import {
   BLACK,
   BLUE,
   RED,
   WHITE,
-  eventually,
   expectColors,
   imageFile,
   isPlain,

@@ -1,13 +1,12 @@
 import {readFileSync} from 'node:fs';
 
-import {line, picture, setUpApp} from './support/app';
+import {eventually, line, picture, setUpApp} from './support/app';
 import {
   BLUE,
   RED,
   WHITE,
   addDisplay,
   countOf,
-  eventually,
   expectColors,
   imageFile,
   isPlain,

@@ -1,8 +1,7 @@
 import fixture from '../fixtures/format-1.json';
-import {drive, line, near, picture, setUpApp} from './support/app';
+import {drive, eventually, line, near, picture, setUpApp} from './support/app';
 import {
   WHITE,
-  eventually,
   isInk,
   quartersIn,
   seeInk,

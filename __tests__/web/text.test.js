@@ -1,14 +1,12 @@
-import {line, near, setUpApp} from './support/app';
+import {eventually, line, near, setUpApp} from './support/app';
 import {
   BLUE,
   FREE,
   RED,
   activated,
   at,
-  frames,
   canUndo,
   count,
-  eventually,
   expectNear,
   half,
   inkBox,
@@ -164,7 +162,7 @@ test('in each font, typed, finished and exported text break and reach alike', as
         ),
       ).toBeLessThan(3),
     );
-    await frames(app);
+    await app.frames();
     const {height} = await app.field.boundingBox();
     const typed = rows(await app.screen(), height);
     expect(typed.length).toBeGreaterThan(4);

@@ -1,9 +1,7 @@
-import {line, setUpApp} from './support/app';
+import {eventually, line, setUpApp} from './support/app';
 import {
   activated,
   at,
-  frames,
-  eventually,
   expectNear,
   inkBox,
   onScreen,
@@ -175,7 +173,7 @@ test('it fits a small phone either way up, with thumb-sized controls', async () 
     {width: 844, height: 390},
   ]) {
     await app.page.setViewportSize(screen);
-    await frames(app);
+    await app.frames();
     await eventually(() => expectWithin(app.toolkit, screen));
     const {width, height} = await app.toolkit.boundingBox();
     expect(width * height).toBeLessThan((screen.width * screen.height) / 2);

@@ -7,7 +7,6 @@ import {
   YELLOW,
   activated,
   at,
-  frames,
   press,
   canUndo,
   count,
@@ -106,7 +105,7 @@ test('a highlighter that crosses itself has one tone, live, finished and exporte
   await press(app, eight);
   await onScreen(app, check);
   await app.touch('touchEnd');
-  await frames(app);
+  await app.frames();
   await onScreen(app, check);
   check(await app.exported());
 });
@@ -201,7 +200,7 @@ test('holding still opens the toolkit and leaves no mark, with each drawing tool
     await app.touch('touchStart', at(200, 300));
     await toolkit.waitFor();
     await app.touch('touchEnd');
-    await frames(app);
+    await app.frames();
     isBlank(await app.screen());
     expect(await canUndo(app)).toBe(false);
     await app.key('Q');
@@ -253,7 +252,7 @@ test('Shift or a second finger gives a true circle, a square and a level line', 
     ]) {
       await app.key(key);
       await drag(at(60, 200), at(260, y));
-      await frames(app);
+      await app.frames();
       await onScreen(app, (image) => check(inkBox(image)));
       await app.key('Control+Z');
       await onScreen(app, isBlank);
@@ -313,10 +312,7 @@ test('erasing old ink on a full canvas spares the rest, and undo restores it but
     expect(differences(image, before, 3, below)).toBe(0);
   });
   await app.key('Control+Z');
-  // Strokes cut by the edge of a repainted patch are antialiased differently.
-  await onScreen(app, (image) =>
-    expect(differences(image, before, 16)).toBe(0),
-  );
+  await onScreen(app, (image) => expect(differences(image, before, 3)).toBe(0));
 });
 
 test('a secondary click opens the toolkit and adds no mark', async () => {

@@ -1,20 +1,13 @@
 import {fillsScreen, fit} from '../canvas/framing';
-import {rectOf, union} from '../canvas/geometry';
+import {rectOf} from '../canvas/geometry';
 import {hasHistory} from '../canvas/history';
 import {liveOf} from '../state/live';
 import {sheetIn, slideOf} from '../state/selectors';
 import {store, update} from '../state/store';
-import {boundsOf} from '../tools';
+import {boundsOfInk} from '../tools';
 
-export function fitted(slide, ink, screen) {
-  let bounds = null;
-  for (const chunk of ink) {
-    for (const item of chunk.items) {
-      bounds = bounds ? union(bounds, boundsOf(item)) : boundsOf(item);
-    }
-  }
-  return fit(slide.frame, bounds, screen);
-}
+export const fitted = (slide, ink, screen) =>
+  fit(slide.frame, boundsOfInk(ink), screen);
 
 export const updateSlide = (displayId, id, patch) =>
   update('canvases', displayId, (canvas) => ({

@@ -69,6 +69,7 @@ function itemsOnlyIn(list, other) {
 /** What `after` gained and lost. `appended`: all it gained is at its end. */
 export function difference(before, after) {
   const [old, fresh] = [itemsOnlyIn(before, after), itemsOnlyIn(after, before)];
+  if (!before.length) return {added: fresh, removed: [], appended: true};
   const [had, has] = [new Set(old), new Set(fresh)];
   const added = fresh.filter((item) => !had.has(item));
   return {

@@ -9,6 +9,15 @@ export const followingProps = {
 
 export const areaProps = {...followingProps, area: PropTypes.object.isRequired};
 
-/** Whether the list `pieces` is `before` with more at its end. */
-export const continues = (pieces, before) =>
-  pieces[before.length - 1] === before.at(-1);
+/** Gives a function that takes a list of pieces, and passes on only what is new. */
+export function appending({add, clear}) {
+  let known = [];
+  return (pieces = []) => {
+    if (pieces[known.length - 1] !== known.at(-1)) {
+      clear();
+      known = [];
+    }
+    add(pieces.slice(known.length));
+    known = pieces;
+  };
+}

@@ -4,10 +4,16 @@ import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {intersection, mapRect, snapOut, toScreen} from '../canvas/geometry';
+import {
+  intersection,
+  mapRect,
+  placed,
+  snapOut,
+  toScreen,
+} from '../canvas/geometry';
 import {areaProps, followingProps} from './live-contract';
 import {SheetSvg, markElements} from './marks';
-import {createTiler} from './phone/tiles';
+import {createTiler} from './phone/tiler';
 
 // The <Svg> moves in steps this large, so that most moves leave it in place.
 const STEP = 48;
@@ -49,12 +55,25 @@ LivePiece.propTypes = areaProps;
 export function LivePieces({source, select, area, view}) {
   const pieces = useStore(source, select);
   const tilesOf = useMemo(() => createTiler(area, view), [area, view]);
-  return tilesOf(pieces ?? []).map((tile) => (
+  return tilesOf(pieces).map((tile) => (
     <Tile key={tile.key} tile={tile} view={view} />
   ));
 }
 
 LivePieces.propTypes = areaProps;
+
+export function LiveVeil({opacity, ...props}) {
+  return (
+    <View
+      needsOffscreenAlphaCompositing
+      style={[placed(props.area), {opacity}]}
+    >
+      <LivePieces {...props} />
+    </View>
+  );
+}
+
+LiveVeil.propTypes = {...areaProps, opacity: PropTypes.number.isRequired};
 
 export function Follower({source, select, view, style}) {
   const point = useStore(source, select);

@@ -1,22 +1,20 @@
 // Rendering a path through React costs more than the browser takes to draw it.
 import PropTypes from 'prop-types';
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 
-import {invert, mapRect, toScreen} from '../canvas/geometry';
-import {areaProps, continues, followingProps} from './live-contract';
-import {SheetSvg, markElements} from './marks';
+import {invert, mapRect, placed, toScreen} from '../canvas/geometry';
+import {appending, areaProps, followingProps} from './live-contract';
+import {SheetSvg} from './marks';
 import {platformStyles} from './system';
-import {addPath} from './web/svg-paths';
-
-const NONE = [];
+import {canvasTiles} from './web/canvas-tiles';
+import {stopAll} from './web/listen';
+import {addMark} from './web/svg-marks';
 
 // Layout then starts at this element, not at the page.
 const ISOLATED = {position: 'absolute', contain: 'strict'};
 
 const APART = {...ISOLATED, ...platformStyles.ownLayer};
-
-const isText = (mark) => mark && !mark.trace;
 
 /** Calls `show` with what `select` reads, now and once for each input event. */
 function follow(source, select, show) {
@@ -39,51 +37,35 @@ function follow(source, select, show) {
   };
 }
 
-function rewriter(group, showTexts) {
-  const paths = [];
-  let hadText = false;
+function rewriter(group) {
+  const places = [];
   return (piece) => {
-    const marks = piece?.marks ?? NONE;
-    while (paths.length < marks.length) paths.push(addPath(group));
-    paths.forEach((show, i) => show(marks[i]?.trace ? marks[i] : null));
-    const hasText = marks.some(isText);
-    if (hasText || hadText) showTexts(marks.filter(isText));
-    hadText = hasText;
+    const marks = piece?.marks ?? [];
+    while (places.length < marks.length) places.push(addMark(group));
+    places.forEach((show, index) => show(marks[index] ?? null));
   };
 }
 
-function appender(group, showTexts) {
-  let shown = NONE;
-  return (pieces = NONE) => {
-    if (!continues(pieces, shown)) {
-      group.replaceChildren();
-      showTexts(NONE);
-      shown = NONE;
-    }
-    const marks = pieces.slice(shown.length).flatMap((piece) => piece.marks);
-    for (const mark of marks) if (mark.trace) addPath(group)(mark);
-    if (marks.some(isText)) {
-      showTexts((texts) => [...texts, ...marks.filter(isText)]);
-    }
-    shown = pieces;
-  };
-}
+const appender = (group) =>
+  appending({
+    clear: () => group.replaceChildren(),
+    add: (pieces) =>
+      pieces
+        .flatMap(({marks}) => marks)
+        .forEach((mark) => addMark(group)(mark)),
+  });
 
 function Written({writer, source, select, area, view, style}) {
   const group = useRef();
-  const [texts, setTexts] = useState(NONE);
   useLayoutEffect(() => {
-    const element = group.current;
-    element.replaceChildren();
-    setTexts(NONE);
-    return follow(source, select, writer(element, setTexts));
+    group.current.replaceChildren();
+    return follow(source, select, writer(group.current));
   }, [writer, source, select]);
   return (
     <SheetSvg rect={area} view={view} style={style}>
       {/* While the painted area stays the same, Chrome keeps its layers. */}
       <rect {...mapRect(invert(view), area)} fill="transparent" />
       <g ref={group} />
-      {markElements(texts)}
     </SheetSvg>
   );
 }
@@ -107,6 +89,18 @@ export function LivePieces({opaque, ...props}) {
 }
 
 LivePieces.propTypes = {opaque: PropTypes.bool};
+
+// An <svg> would paint each path again for every later one that comes near it.
+export function LiveVeil({source, select, area, view, opacity}) {
+  const element = useRef();
+  useLayoutEffect(() => {
+    const tiles = canvasTiles(element.current, {area, view, opacity});
+    return stopAll(follow(source, select, appending(tiles)), tiles.clear);
+  }, [source, select, area, view, opacity]);
+  return <View ref={element} style={placed(area)} />;
+}
+
+LiveVeil.propTypes = {...areaProps, opacity: PropTypes.number.isRequired};
 
 export function Follower({source, select, view, style}) {
   const element = useRef();

@@ -18,6 +18,9 @@ export const paintPng = (job) => enqueue(job, 'base64');
 
 export const releasePicture = (picture) => releaseCapture(picture.shot);
 
+// A picture is a file already.
+export function restPicture() {}
+
 // The stage is all that painting needs, and it is mounted with the app.
 export function preparePainter() {}
 

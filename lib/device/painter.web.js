@@ -16,7 +16,14 @@ const FILL = {
 
 export const VECTOR_LIMIT = 40;
 
-export const releasePicture = (picture) => picture.close();
+// A picture is {id, bitmap}. Worker 0 keeps its pixels by that id, so the page
+// never copies them; the bitmap is there to be shown, once.
+export function releasePicture({id, bitmap}) {
+  bitmap.close();
+  callWorker(0, 'release', id);
+}
+
+export const restPicture = ({id}) => callWorker(0, 'rest', id);
 
 export async function paint(job, signal) {
   const picture = await runJob('picture', job, signal);
@@ -49,12 +56,11 @@ export function Picture({picture, style, onShown}) {
   const canvas = useRef();
   const shown = useLatest(onShown);
   useLayoutEffect(() => {
-    // A released picture has no size.
-    if (picture.width) {
-      // The canvas consumes what it is given, and the picture is painted again.
+    // A bitmap that is released or on screen has no size.
+    if (picture.bitmap.width) {
       canvas.current
         .getContext('bitmaprenderer')
-        .transferFromImageBitmap(structuredClone(picture));
+        .transferFromImageBitmap(picture.bitmap);
     }
     shown.current?.();
   }, [picture, shown]);
@@ -74,8 +80,8 @@ Picture.propTypes = {
 async function openBlurred(file, blur) {
   const blob = await readBlob(file);
   if (!blob) return null;
-  const picture = await callWorker(0, 'blurred', blob, blur);
-  return {picture, close: () => releasePicture(picture)};
+  const bitmap = await callWorker(0, 'blurred', blob, blur);
+  return {picture: {bitmap}, close: () => bitmap.close()};
 }
 
 export function Still({file, blur = 0, style, onMissing}) {

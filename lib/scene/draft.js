@@ -41,14 +41,12 @@ Draft.propTypes = {
 };
 
 /** One layer's mark under the finger, over any draft that stands in for an item. */
-export default function Drafts({under, standIn, stale, typing, ...where}) {
+export default function Drafts({under, standIn, typing, ...where}) {
   const id = useStore(
     where.live,
     ({draft}) =>
       draft &&
       Boolean(draft.under) === under &&
-      // Erased items stay veiled until the picture beneath has dropped them.
-      (!draft.erased || stale.has(draft.erased)) &&
       !(typing && draft.typed) &&
       draft.id,
   );
@@ -60,6 +58,5 @@ export default function Drafts({under, standIn, stale, typing, ...where}) {
 Drafts.propTypes = {
   under: PropTypes.bool.isRequired,
   standIn: PropTypes.object,
-  stale: PropTypes.object.isRequired,
   typing: PropTypes.bool,
 };

@@ -12,8 +12,9 @@ import {itemsOf} from '../canvas/list';
 import {miniInkView} from '../canvas/mini-frame';
 import {marksOf} from '../tools';
 import {groundOf} from './backdrop';
+import {hold} from './holding';
 import {gridOf} from './ink';
-import {LAYERS, hold, reusable} from './ink-cache';
+import {LAYERS, reusable} from './ink-cache';
 
 function backdropLayers({slide, screen, frame, blur}, view) {
   const picture = frame || slide.backdrop.image;

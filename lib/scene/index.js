@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import {memo, useMemo} from 'react';
+import {memo, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -15,6 +15,7 @@ import {
 import {frameOn, miniInkView} from '../canvas/mini-frame';
 import Backdrop, {groundOf} from './backdrop';
 import Ink from './ink';
+import {createShelf} from './shelf';
 
 export const BORDER = 3;
 
@@ -70,6 +71,7 @@ function Panel({mini, screen, lens, size, behind, inkProps}) {
         {behind && <View style={inside(rectOf(size))}>{behind}</View>}
         <View style={inside(window)}>
           <Ink
+            key={inkProps.sheetId}
             {...inkProps}
             view={view}
             width={window.width}
@@ -103,13 +105,16 @@ function Scene({
   source,
   blur,
   mini,
-  sheetId,
   onProblem,
   onMissing,
-  ...inkProps
+  ...sheet
 }) {
+  const [shelf] = useState(createShelf);
+  const isInked = Boolean(sheet.ink);
+  useEffect(() => (isInked ? shelf.open() : undefined), [isInked, shelf]);
+  const inkProps = {...sheet, shelf};
   const view = useMemo(() => compose(lens, onDisplay), [lens, onDisplay]);
-  const {ink, live} = inkProps;
+  const {ink, live, sheetId} = sheet;
   const pinch = {live, lens, view};
   const backdrop = {
     slide,
@@ -164,7 +169,6 @@ Scene.propTypes = {
   source: PropTypes.string,
   blur: PropTypes.number.isRequired,
   mini: PropTypes.object,
-  sheetId: PropTypes.string,
   onProblem: PropTypes.func,
   onMissing: PropTypes.func,
 };

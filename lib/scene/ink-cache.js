@@ -5,15 +5,15 @@ import {
   intersection,
   invert,
   mapRect,
-  overlaps,
   rectOf,
   sameView,
   snapOut,
   union,
 } from '../canvas/geometry';
-import {difference, itemsOf, splitLast} from '../canvas/list';
-import {paint, releasePicture} from '../device/painter';
-import {isUnder, marksOf, paintedBoundsOf} from '../tools';
+import {difference, splitLast} from '../canvas/list';
+import {paint} from '../device/painter';
+import {isUnder, itemsWithin, marksOf, paintedBoundsOf} from '../tools';
+import {hold} from './holding';
 
 // The newest items stay vectors, so that undoing them repaints nothing.
 export const RECENT = 12;
@@ -21,21 +21,6 @@ export const RECENT = 12;
 export const LAYERS = [isUnder, (item) => !isUnder(item)];
 
 const caches = new Set();
-const holders = new Map();
-
-/** Keeps pictures alive until the function it returns is called. */
-export function hold(pictures) {
-  const count = (step) =>
-    pictures.filter(Boolean).forEach((picture) => {
-      holders.set(picture, (holders.get(picture) ?? 0) + step);
-      if (!holders.get(picture)) {
-        holders.delete(picture);
-        releasePicture(picture);
-      }
-    });
-  count(1);
-  return () => count(-1);
-}
 
 const sameGrid = (a, b) =>
   a.width === b.width && a.height === b.height && sameView(a.view, b.view);
@@ -52,39 +37,38 @@ export function reusable(ink, grid) {
   return null;
 }
 
-function itemsWithin(ink, inLayer, rect, view) {
-  const area = mapRect(invert(view), rect);
-  return itemsOf(ink).filter(
-    (item) => inLayer(item) && overlaps(area, paintedBoundsOf(item)),
-  );
-}
-
-async function paintLayer({ink, grid, inLayer, picture, change}, signal) {
+/** Paints one layer of `ink`, over the `picture` that `change` starts from. */
+async function paintLayer(
+  {ink, grid, inLayer, picture, change, isShown},
+  signal,
+) {
   const {width, height, view} = grid;
-  const run = (layers) => paint({width, height, layers}, signal);
-  if (!change) {
-    const items = itemsWithin(ink, inLayer, rectOf(grid), view);
-    return items.length ? run([{items, marksOf, view}]) : null;
-  }
-  const changed = [...change.added, ...change.removed].filter(inLayer);
-  if (!changed.length) return picture;
   const base = (hole) => (picture ? [{picture, hole}] : []);
-  if (onlyGrew(change))
-    return run([...base(), {items: changed, marksOf, view}]);
+  const within = (rect) =>
+    itemsWithin(ink, mapRect(invert(view), rect)).filter(inLayer);
+  function run(items, clip) {
+    if (!items.length && !clip && (isShown || !picture)) return picture ?? null;
+    const layers = [...base(clip), {items, marksOf, view, clip}];
+    return paint({width, height, layers}, signal);
+  }
+  if (!change) return run(within(rectOf(grid)));
+  const changed = [...change.added, ...change.removed].filter(inLayer);
+  if (!changed.length || onlyGrew(change)) return run(changed);
   const dirty = mapRect(view, changed.map(paintedBoundsOf).reduce(union));
   const clip = intersection(snapOut(grow(dirty, 2), 1), rectOf(grid));
-  if (!clip.width || !clip.height) return picture;
-  const items = itemsWithin(ink, inLayer, grow(clip, 2), view);
-  return run([...base(clip), {items, marksOf, view, clip}]);
+  return clip.width && clip.height ? run(within(grow(clip, 2)), clip) : run([]);
 }
 
-export function createInkCache(onChange, onFailure) {
+export function createInkCache({sheetId, shelf, onChange, onFailure}) {
   const cache = {current: null};
   let wanted = null;
   let running = null;
   let letGo = () => {};
 
   function show(next) {
+    const {current} = cache;
+    if (next && !next.isReduced) shelf.drop(sheetId);
+    else if (current && !current.isReduced) shelf.put(sheetId, current);
     const release = letGo;
     letGo = hold(next?.pictures ?? []);
     cache.current = next;
@@ -93,16 +77,28 @@ export function createInkCache(onChange, onFailure) {
   }
 
   function plan() {
-    const {ink, grid, limit} = wanted;
+    const {ink, grid, fullGrid, limit} = wanted;
     const recent = Math.min(limit, RECENT);
-    if (!cache.current || !sameGrid(cache.current, grid)) {
-      return {ink: splitLast(ink, recent)[0], grid};
-    }
-    const change = difference(cache.current.ink, ink);
-    if (onlyGrew(change) && change.added.length <= limit) return null;
+    const job = {grid, isReduced: grid !== fullGrid};
+    const isShown = Boolean(cache.current) && sameGrid(cache.current, grid);
+    const base = isShown
+      ? cache.current
+      : [cache.current, shelf.get(sheetId)].find(
+          (one) => one && sameGrid(one, fullGrid),
+        );
+    if (!base) return {...job, ink: splitLast(ink, recent)[0]};
+    const change = difference(base.ink, ink);
+    if (isShown && onlyGrew(change) && change.added.length <= limit)
+      return null;
     const kept = change.appended ? Math.min(recent, change.added.length) : 0;
     const [old] = splitLast(ink, kept);
-    return {ink: old, grid, change: difference(cache.current.ink, old)};
+    return {
+      ...job,
+      ink: old,
+      base,
+      isShown,
+      change: kept ? difference(base.ink, old) : change,
+    };
   }
 
   async function catchUp() {
@@ -111,7 +107,7 @@ export function createInkCache(onChange, onFailure) {
     // eslint-disable-next-line no-undef -- React Native and browsers have it
     const stop = new AbortController();
     running = {grid: job.grid, stop};
-    const before = cache.current?.pictures ?? [];
+    const before = job.base?.pictures ?? [];
     const release = hold(before);
     const results = await Promise.allSettled(
       LAYERS.map((inLayer, i) =>
@@ -123,7 +119,7 @@ export function createInkCache(onChange, onFailure) {
     const failure = results.find(({status}) => status === 'rejected');
     running = null;
     if (!stop.signal.aborted && !failure) {
-      show({...job.grid, ink: job.ink, pictures});
+      show({...job.grid, ink: job.ink, isReduced: job.isReduced, pictures});
     }
     discard();
     release();
@@ -132,7 +128,10 @@ export function createInkCache(onChange, onFailure) {
   }
 
   return {
-    /** `next` is {ink, grid, limit}, or null when vectors are enough. */
+    /**
+     * `next` is {ink, grid, fullGrid, limit}, or null when vectors are enough.
+     * `grid` is `fullGrid` unless the resolution is reduced.
+     */
     want(next) {
       wanted = next;
       if (running && !(next && sameGrid(running.grid, next.grid))) {

@@ -15,10 +15,12 @@ import {EMPTY, difference, itemsOf, lengthOf, without} from '../canvas/list';
 import {Picture, VECTOR_LIMIT} from '../device/painter';
 import {platformStyles} from '../device/system';
 import Drafts from './draft';
-import {LAYERS, RECENT, createInkCache, hold} from './ink-cache';
+import {hold} from './holding';
+import {LAYERS, RECENT, createInkCache} from './ink-cache';
 import Laser from './laser';
 import {FadingInk, Spotlight} from './pointers';
 import {Items} from './vectors';
+import Veil from './veil';
 
 // Vectors settle in groups of this many, so a stroke repaints only the last few.
 const GROUP = 24;
@@ -32,21 +34,33 @@ export const gridOf = ({width, height}, view, pixelRatio) => ({
   view: compose(scaling(pixelRatio), view),
 });
 
-function useCachedInk(ink, grid, limit) {
+function useCachedInk({ink, area, view, pixelRatio, idle, sheetId, shelf}) {
+  const fullGrid = useMemo(
+    () => gridOf(area, view, pixelRatio),
+    [area, view, pixelRatio],
+  );
+  const grid = useMemo(
+    () => (idle ? gridOf(area, view, pixelRatio * IDLE_RESOLUTION) : fullGrid),
+    [idle, area, view, pixelRatio, fullGrid],
+  );
+  const limit = idle ? 0 : VECTOR_LIMIT;
   const [cached, setCached] = useState(null);
   const [failed, setFailed] = useState(null);
   const [cache] = useState(() =>
-    createInkCache(
+    createInkCache({
+      sheetId,
+      shelf,
       // Held until React has stopped showing it.
-      (next) => setCached(next && {...next, release: hold(next.pictures)}),
-      () => setFailed(true),
-    ),
+      onChange: (next) =>
+        setCached(next && {...next, release: hold(next.pictures)}),
+      onFailure: () => setFailed(true),
+    }),
   );
   // If painting fails, vectors are slow but whole.
   const needed = !failed && lengthOf(ink) > limit;
   useEffect(() => {
-    cache.want(needed ? {ink, grid, limit} : null);
-  }, [cache, needed, ink, grid, limit]);
+    cache.want(needed ? {ink, grid, fullGrid, limit} : null);
+  }, [cache, needed, ink, grid, fullGrid, limit]);
   useEffect(() => () => cache.want(null), [cache]);
   useEffect(() => cached?.release, [cached]);
   return {cached: needed ? cached : null, needed};
@@ -67,17 +81,7 @@ function useShownCache(cached) {
 }
 
 /** One sheet's ink and all that is live on it, over `width` by `height`. */
-function Ink({
-  ink,
-  live,
-  view,
-  width,
-  height,
-  pixelRatio,
-  idle,
-  typing,
-  onReady,
-}) {
+function Ink({ink, live, view, width, height, typing, onReady, ...painting}) {
   const hiddenId = useStore(live, (state) => state.hiddenId);
   const shown = useMemo(() => {
     if (!hiddenId) return ink;
@@ -87,9 +91,7 @@ function Ink({
     );
   }, [ink, hiddenId]);
   const area = useMemo(() => rectOf({width, height}), [width, height]);
-  const ratio = pixelRatio * (idle ? IDLE_RESOLUTION : 1);
-  const grid = useMemo(() => gridOf(area, view, ratio), [area, view, ratio]);
-  const {cached, needed} = useCachedInk(shown, grid, idle ? 0 : VECTOR_LIMIT);
+  const {cached, needed} = useCachedInk({...painting, ink: shown, area, view});
   const [painted, onShown] = useShownCache(cached);
   const {vectors, stale} = useMemo(() => {
     const {added, removed} = difference(painted?.ink ?? EMPTY, shown);
@@ -133,12 +135,12 @@ function Ink({
             standIn={standIn}
             live={live}
             under={index === 0}
-            stale={stale}
             typing={typing}
             {...where}
           />
         </Fragment>
       ))}
+      <Veil live={live} stale={stale} {...where} />
       <Spotlight live={live} {...where} />
       <Laser live={live} {...where} />
     </>
@@ -153,6 +155,8 @@ Ink.propTypes = {
   height: PropTypes.number.isRequired,
   pixelRatio: PropTypes.number.isRequired,
   idle: PropTypes.bool,
+  sheetId: PropTypes.string.isRequired,
+  shelf: PropTypes.object.isRequired,
   typing: PropTypes.bool,
   onReady: PropTypes.func,
 };

@@ -8,6 +8,7 @@ const lives = shared('lives', () => new Map());
 export const NOTHING_LIVE = {
   draft: null,
   lifted: null,
+  veil: null,
   trail: null,
   fading: null,
   spotlight: null,

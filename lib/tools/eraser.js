@@ -1,42 +1,48 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 
 import {PALETTE} from '../canvas/colors';
-import {boundsOf, grow} from '../canvas/geometry';
-import {newId} from '../canvas/ids';
+import {boundsOf, encloses, grow, overlaps} from '../canvas/geometry';
 import {SIZE} from '../canvas/limits';
+import {itemsWithin} from './ink-index';
 import {marksOf, paintedBoundsOf, touches} from './items';
-import {clearDraft} from './shared/draft';
-import {createInkIndex} from './shared/ink-index';
 
-const VEIL_OPACITY = 0.75;
-
-const itemsNear = createInkIndex(paintedBoundsOf);
+// The ink is searched this many points ahead, which serves for many moves.
+const LOOK_AHEAD = 40;
 
 // Ink is repainted once, on lifting. Until then a veil shows what will go.
-function begin({point, style, ink, live, veil}) {
+function begin({point, style, unit, ink, live, veil: color}) {
   const reach = style.size / 2;
   const doomed = new Set();
-  const veiled = (mark) => ({...mark, color: veil, opacity: 1});
-  const veilOver = (item) => ({
-    marks: marksOf(item).map(veiled),
-    box: paintedBoundsOf(item),
-  });
   let at = point;
-  let draft = {id: newId(), opacity: VEIL_OPACITY, pieces: []};
+  let pieces = [];
+  let searched = null;
+  let near;
+
+  function lookAround(swept) {
+    searched = grow(swept, LOOK_AHEAD * unit);
+    near = itemsWithin(ink, searched)
+      .filter((item) => !doomed.has(item))
+      .map((item) => ({item, box: paintedBoundsOf(item)}));
+  }
+
+  const veilOver = ({item, box}) => ({
+    marks: marksOf(item).map((mark) => ({...mark, color, opacity: 1})),
+    box,
+  });
 
   function move(to) {
     const sweep = {from: at, to};
-    const hits = itemsNear(ink, grow(boundsOf([at, to]), reach)).filter(
-      (item) => !doomed.has(item) && touches(item, sweep, reach),
-    );
+    const swept = grow(boundsOf([at, to]), reach);
     at = to;
+    if (!searched || !encloses(searched, swept)) lookAround(swept);
+    const hits = near.filter(
+      ({item, box}) => overlaps(box, swept) && touches(item, sweep, reach),
+    );
     if (!hits.length) return;
-    for (const item of hits) doomed.add(item);
-    draft = {
-      ...draft,
-      pieces: [...draft.pieces, ...hits.map(veilOver)],
-    };
-    live.setState({draft});
+    for (const {item} of hits) doomed.add(item);
+    near = near.filter(({item}) => !doomed.has(item));
+    pieces = pieces.concat(hits.map(veilOver));
+    live.setState({veil: {pieces}});
   }
 
   move(point);
@@ -45,11 +51,11 @@ function begin({point, style, ink, live, veil}) {
     end() {
       if (!doomed.size) return undefined;
       const items = [...doomed];
-      // The scene drops the veil once it no longer shows this item.
-      live.setState({draft: {...draft, erased: items[0]}});
+      // The scene drops the veil once it no longer shows these items.
+      live.setState({veil: {pieces, erased: items}});
       return {remove: items};
     },
-    cancel: () => clearDraft(live),
+    cancel: () => live.setState({veil: null}),
   };
 }
 

@@ -16,7 +16,27 @@ import {
 // Counts what React renders and the area of each <Svg> rendered; nothing is timed.
 // A phone also redraws the unchanged paths of such an <Svg>, which is not counted.
 
+const PERFORMED_WORK = 1;
+let rendered = 0;
+
+function countRendered({child: first}) {
+  for (let fiber = first; fiber; fiber = fiber.sibling) {
+    // eslint-disable-next-line no-bitwise
+    rendered += fiber.flags & PERFORMED_WORK;
+    if (fiber.child !== fiber.alternate?.child) countRendered(fiber);
+  }
+}
+
+// Each launch loads React anew, and it reports its commits here.
+// eslint-disable-next-line no-underscore-dangle
+global.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+  supportsFiber: true,
+  inject: () => 1,
+  onCommitFiberRoot: (_, {current}) => countRendered(current),
+};
+
 function costOf(action) {
+  rendered = 0;
   const {Path, Svg} = fresh('react-native-svg');
   const spies = [Path, Svg].map((one) => jest.spyOn(one.prototype, 'render'));
   action();
@@ -26,6 +46,7 @@ function costOf(action) {
   spies.forEach((spy) => spy.mockRestore());
   const sum = (list, of) => list.reduce((total, one) => total + of(one), 0);
   return {
+    components: rendered,
     paths: drawn.length,
     data: sum(drawn, ({d}) => d.length),
     area: sum(surfaces, ({width, height}) => width * height),
@@ -71,27 +92,73 @@ async function openWith(count) {
   await wait(500 + count / 4);
 }
 
-test('a move and a stroke end cost no more among 1,900 items than among 200', async () => {
-  const costs = [];
-  for (const count of [200, 1900]) {
-    await openWith(count);
-    costs.push(strokeCosts(1));
-  }
-  const [few, many] = costs;
-  expect(few.moves[0].paths).toBeGreaterThan(0);
-  expect(many.moves).toEqual(few.moves);
-  expect(few.end.paths).toBe(1);
-  expect(many.end).toEqual(few.end);
+function expectNoMore(cost, other) {
+  expect(other.components).toBeGreaterThan(0);
+  expect(worst([cost, other])).toEqual(other);
+}
+
+/** The dearest lift of enough short strokes that some settle among old ink. */
+const dearestLift = () =>
+  worst(
+    Array.from({length: 24}, () => {
+      const finger = fingerOn();
+      finger.down(onLap(0));
+      [4, 8, 12].forEach((step) => finger.move(onLap(step)));
+      return costOf(() => finger.up());
+    }),
+  );
+
+test.each([
+  [1880, 200],
+  [20_000, 2200],
+])(
+  'a move and a stroke end cost no more among %i items than among %i',
+  async (...counts) => {
+    const costs = [];
+    for (const count of counts) {
+      await openWith(count);
+      const {moves, end} = strokeCosts(1);
+      await wait(500);
+      // The first round pushes out the loaded strokes, whose lengths differ.
+      dearestLift();
+      dearestLift();
+      costs.push({move: moves[0], end, lift: dearestLift()});
+    }
+    const [many, few] = costs;
+    expect(few.move.data).toBeGreaterThan(0);
+    expect(few.lift.paths).toBe(25);
+    Object.keys(few).forEach((name) => expectNoMore(many[name], few[name]));
+  },
+);
+
+test('a move and a stroke end cost no more in a 3,000-point stroke than in a short one', async () => {
+  await openWith(1900);
+  const short = strokeCosts(4);
+  await wait(500);
+  const long = strokeCosts(32);
+  expectNoMore(worst(long.moves.slice(-3)), worst(short.moves.slice(1)));
+  expectNoMore(long.end, short.end);
+  expect(worst(long.moves).area).toBeLessThan((390 * 844) / 2);
+  expect(long.end.data).toBe(0);
+
+  const inPieces = paths().length;
+  await wait(500);
+  expect(paths()).toHaveLength(1902);
+  expect(inPieces).toBeGreaterThan(1902);
 });
 
-test('a move costs no more late in a long stroke than early', async () => {
-  await openWith(0);
-  const {moves, end} = strokeCosts(10);
-  const [early, late] = [worst(moves.slice(1, 4)), worst(moves.slice(-3))];
-  Object.keys(early).forEach((name) =>
-    expect(late[name]).toBeLessThanOrEqual(early[name]),
-  );
-  expect(end.paths).toBe(1);
+test('waking a canvas of 20,000 items paints none of them again', async () => {
+  await openWith(20_000);
+  phone.captures.length = 0;
+  await wait(21_000);
+  await wait(500);
+  await scribble();
+  await wait(500);
+  // Only the newest few, which were vectors, go into the idle picture.
+  expect(phone.captures.map((capture) => capture.paths.length)).toEqual([
+    12, 0,
+  ]);
+  expect(pictures()).toHaveLength(1);
 });
 
 test('20,000 items take few native views, and the pen still draws', async () => {

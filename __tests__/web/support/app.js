@@ -33,6 +33,19 @@ export function picture(bytes, scale = 1) {
 export const near = (pixel, wanted, slack = 12) =>
   pixel.every((value, i) => Math.abs(value - wanted[i]) <= slack);
 
+/** Runs `check` until it stops throwing. */
+export async function eventually(check, deadline = Date.now() + 15000) {
+  try {
+    return await check();
+  } catch (error) {
+    if (Date.now() > deadline) throw error;
+    await new Promise((resolve) => {
+      setTimeout(resolve, 50);
+    });
+    return eventually(check, deadline);
+  }
+}
+
 export async function drive(page, scale) {
   const cdp = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>

@@ -1,5 +1,5 @@
 // Test images, ways to hand them to the app, and ways to read its pictures.
-import {near} from './app';
+import {eventually, near} from './app';
 
 export const WHITE = [255, 255, 255];
 
@@ -12,21 +12,6 @@ export const QUARTERS = [
 ];
 
 export const isInk = ([r, g, b]) => r > 170 && g < 110 && b < 110;
-
-/** Repeats `check` until it stops throwing. */
-export async function eventually(check, ms = 15000) {
-  const end = Date.now() + ms;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > end) throw error;
-      await new Promise((resolve) => {
-        setTimeout(resolve, 50);
-      });
-    }
-  }
-}
 
 /** An image of four flat quarters, encoded by the browser. */
 export async function quartered(page, options = {}) {

@@ -2,7 +2,7 @@
 import {execFileSync} from 'node:child_process';
 import {join} from 'node:path';
 
-import {near} from './app';
+import {eventually, near} from './app';
 
 export const WHITE = [255, 255, 255];
 export const BLACK = [0, 0, 0];
@@ -57,21 +57,6 @@ export function expectNear(actual, wanted, slack = 2) {
   expect(close ? wanted : actual).toEqual(wanted);
 }
 
-/** Retries `check` until it stops throwing. */
-export async function eventually(check) {
-  const deadline = Date.now() + 10000;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => {
-        setTimeout(resolve, 50);
-      });
-    }
-  }
-}
-
 export const onScreen = (app, check) =>
   eventually(async () => {
     const image = await app.screen();
@@ -113,14 +98,6 @@ export const stylus = (app, type, point, force = 0.5) =>
     buttons: type === 'Released' ? 0 : 1,
   });
 
-export const frames = (app) =>
-  app.page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        requestAnimationFrame(() => requestAnimationFrame(resolve));
-      }),
-  );
-
 /**
  * Sends [type, ...points] steps dated `gap` ms apart, so that a busy machine
  * does not change the gesture.
@@ -136,7 +113,7 @@ export async function timedTouches(app, gap, steps) {
       }),
     ),
   );
-  await frames(app);
+  await app.frames();
 }
 
 /** Moves a finger along the points and leaves it down. */

@@ -2,25 +2,12 @@
 import {readFileSync} from 'node:fs';
 import {PNG} from 'pngjs';
 
-import {drive, near, picture} from './app';
+import {drive, eventually, near, picture} from './app';
 
 export const RED = [217, 45, 32];
 export const BLUE = [29, 95, 232];
 export const WHITE = [255, 255, 255];
 export const BLACK = [0, 0, 0];
-
-/** Runs `check` until it stops throwing. */
-export async function eventually(check, deadline = Date.now() + 15000) {
-  try {
-    return await check();
-  } catch (error) {
-    if (Date.now() > deadline) throw error;
-    await new Promise((resolve) => {
-      setTimeout(resolve, 50);
-    });
-    return eventually(check, deadline);
-  }
-}
 
 /** `spots` are [x, y, colour] each. */
 export function expectColors(image, ...spots) {

@@ -1,5 +1,5 @@
 // Reads and changes what the app keeps in IndexedDB.
-import {eventually} from './backdrops';
+import {eventually} from './app';
 
 const RECORDS = {database: 'screen-annotation', name: 'kv'};
 const FILES = {database: 'screen-annotation-files', name: 'files'};

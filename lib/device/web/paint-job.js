@@ -5,7 +5,7 @@ import {readBlob} from './blobs';
 import {callWorker, workerCount} from './paint-pool';
 import {createRecorder} from './paint-tape';
 
-const ITEMS_PER_TURN = 1000;
+const ITEMS_PER_TURN = 500;
 const ITEMS_PER_WORKER = 1500;
 
 // Unlike a timer, a message is not slowed down in a hidden tab.
@@ -51,10 +51,10 @@ async function itemLayers(layer, size, signal) {
     const part = items.slice(share * length, (share + 1) * length);
     const taped = await record({...layer, items: part}, signal);
     if (shares === 1) return [taped];
-    const painted = send((share + 1) % shares, 'picture', {
+    const painted = send((share + 1) % shares, 'bitmap', {
       ...size,
-      layers: [taped],
-    }).then((image) => ({image}));
+      layers: [{tape: taped.tape}],
+    }).then((image) => ({image, clip: layer.clip}));
     // After an abort nothing waits for it.
     painted.catch(() => {});
     layers.push(painted);
@@ -66,9 +66,9 @@ async function workerLayers(layer, size, signal) {
   if (layer.items) return itemLayers(layer, size, signal);
   const {file, frame, picture, ...rest} = layer;
   if (file) return [{...rest, image: await readBlob(file)}];
-  const bitmap = frame ?? picture;
+  if (picture) return [{...rest, pictureId: picture.id}];
   // Copied in this turn, so the caller may release its own at any time.
-  return [bitmap ? {...rest, image: await createImageBitmap(bitmap)} : rest];
+  return [frame ? {...rest, image: await createImageBitmap(frame)} : rest];
 }
 
 /** `method` is 'picture' or 'png'. */

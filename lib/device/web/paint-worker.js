@@ -1,10 +1,21 @@
-// Paints layers of {color}, {tape} and {image}, a Blob or an ImageBitmap.
+// Paints layers of {color}, {tape}, {pictureId} and {image}, a Blob or an
+// ImageBitmap.
 import {expose, transfer} from 'comlink';
 
 import {blurredCopy, newSurface} from './paint-surface';
 import {loadFontsOf, play} from './paint-tape';
 
+// Packing waits, so that it does not hold up the next slide's picture.
+const PACK_AFTER_MS = 500;
+
+// By id: a canvas, or its PNG once it rests.
+const pictures = new Map();
+let pictureCount = 0;
+
 const sides = ({x, y, width, height}) => [x, y, width, height];
+
+// Its pixels would otherwise wait for the garbage collector.
+const free = (canvas) => Object.assign(canvas, {width: 0, height: 0});
 
 function clipTo(context, rects) {
   context.beginPath();
@@ -15,7 +26,16 @@ function clipTo(context, rects) {
 async function drawImage(context, {image, blur}, rect) {
   const bitmap = image instanceof Blob ? await createImageBitmap(image) : image;
   context.drawImage(blur ? blurredCopy(bitmap, blur) : bitmap, ...sides(rect));
-  bitmap.close();
+  bitmap.close?.();
+}
+
+// A clip changes how the edges of a path are smoothed, so it applies to a copy.
+function playWithin(context, {tape, clip}) {
+  const {width, height} = context.canvas;
+  const copy = newSurface(width, height);
+  play(tape, copy);
+  context.drawImage(copy.canvas, ...sides(clip), ...sides(clip));
+  free(copy.canvas);
 }
 
 async function render({width, height, layers}) {
@@ -28,7 +48,10 @@ async function render({width, height, layers}) {
     if (hole) clipTo(context, [whole, hole]);
     if (layer.tape) {
       await loadFontsOf(layer.tape);
-      play(layer.tape, context);
+      if (clip) playWithin(context, layer);
+      else play(layer.tape, context);
+    } else if (layer.pictureId) {
+      await drawImage(context, {image: pictures.get(layer.pictureId)}, rect);
     } else if (layer.image) {
       await drawImage(context, layer, rect);
     } else if (layer.color) {
@@ -45,9 +68,38 @@ function handOver(canvas) {
   return transfer(bitmap, [bitmap]);
 }
 
+const asPng = (canvas) => canvas.convertToBlob({type: 'image/png'});
+
+function release(id) {
+  const kept = pictures.get(id);
+  if (kept instanceof OffscreenCanvas) free(kept);
+  return pictures.delete(id);
+}
+
+async function pack(id) {
+  const kept = pictures.get(id);
+  if (!(kept instanceof OffscreenCanvas)) return;
+  const png = await asPng(kept);
+  if (release(id)) pictures.set(id, png);
+}
+
 expose({
-  picture: async (job) => handOver(await render(job)),
-  png: async (job) => (await render(job)).convertToBlob({type: 'image/png'}),
+  release,
+  rest(id) {
+    setTimeout(pack, PACK_AFTER_MS, id);
+  },
+  async picture(job) {
+    const canvas = await render(job);
+    const bitmap = await createImageBitmap(canvas);
+    const id = ++pictureCount;
+    pictures.set(id, canvas);
+    return transfer({id, bitmap}, [bitmap]);
+  },
+  bitmap: async (job) => handOver(await render(job)),
+  async png(job) {
+    const canvas = await render(job);
+    return asPng(canvas).finally(() => free(canvas));
+  },
   async blurred(blob, blur) {
     const bitmap = await createImageBitmap(blob);
     const canvas = blurredCopy(bitmap, blur);

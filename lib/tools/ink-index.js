@@ -1,0 +1,47 @@
+// Finds items by place. Boxes are kept for each chunk, so they follow an edit.
+import {union} from '../canvas/geometry';
+import {boundsOf, paintedBoundsOf} from './items';
+
+function perChunk(workOut) {
+  const known = new WeakMap();
+  return (chunk) => {
+    if (!known.has(chunk)) known.set(chunk, workOut(chunk.items));
+    return known.get(chunk);
+  };
+}
+
+const chunkBounds = perChunk((items) => items.map(boundsOf).reduce(union));
+
+// Left, top, right and bottom of each item in turn.
+const paintedSides = perChunk((items) => {
+  const sides = new Float32Array(4 * items.length);
+  items.forEach((item, index) => {
+    const {x, y, width, height} = paintedBoundsOf(item);
+    sides.set([x, y, x + width, y + height], 4 * index);
+  });
+  return sides;
+});
+
+/** The box of the centre lines of all items, or null when there are none. */
+export const boundsOfInk = (ink) =>
+  ink.length ? ink.map(chunkBounds).reduce(union) : null;
+
+/** The items that may paint within a rectangle, in order. */
+export function itemsWithin(ink, {x, y, width, height}) {
+  const [right, bottom] = [x + width, y + height];
+  const found = [];
+  for (const chunk of ink) {
+    const sides = paintedSides(chunk);
+    for (let at = 0, end = sides.length; at < end; at += 4) {
+      if (
+        sides[at] <= right &&
+        sides[at + 2] >= x &&
+        sides[at + 1] <= bottom &&
+        sides[at + 3] >= y
+      ) {
+        found.push(chunk.items[at / 4]);
+      }
+    }
+  }
+  return found;
+}
