@@ -16,6 +16,7 @@ window.__NEXT_P = {
     if (route !== '/') return;
     const Page = load().default;
     createRoot(document.getElementById('__next')).render(<Page />);
-    forgetSetUp();
+    // Webpack lists this script only once it has run.
+    queueMicrotask(forgetSetUp);
   },
 };

@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+const eagerModules = require('./scripts/eager-modules');
+
 const inProject = (file) => path.join(__dirname, file);
 
 // Parts of libraries that the app never uses, and would set up on each start.
@@ -45,6 +47,7 @@ module.exports = {
       }),
     );
     if (dev || isServer) return config;
+    config.plugins.push(eagerModules);
     // With one page, the build needs neither Next's client nor its router.
     const entry = async () => {
       const entries = await config.entry();

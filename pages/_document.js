@@ -23,6 +23,11 @@ html { -webkit-text-size-adjust: 100%; -webkit-tap-highlight-color: transparent;
 :where(:focus-visible) { outline: 2px solid #0a7aff; outline-offset: -2px; }
 `;
 
+// react-native-web's fonts. The browser looks them up while the scripts load.
+const FONTS =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+const UNSEEN = {position: 'fixed', visibility: 'hidden', fontFamily: FONTS};
+
 export default function Document() {
   return (
     <Html lang="en">
@@ -35,6 +40,9 @@ export default function Document() {
         <style>{PAGE_STYLE}</style>
       </Head>
       <body>
+        <div style={UNSEEN}>
+          Aa<b>Aa</b>
+        </div>
         <Main />
         <NextScript />
       </body>

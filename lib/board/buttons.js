@@ -23,6 +23,7 @@ import {placed, sameView} from '../canvas/geometry';
 import Card from '../controls/card';
 import IconButton from '../controls/icon-button';
 import {useTheme} from '../controls/theme';
+import {platformStyles} from '../device/system';
 import {
   settingsFor,
   slideOf,
@@ -93,7 +94,7 @@ export default function Buttons({
     />
   );
   return (
-    <View style={[placed(area), styles.area]}>
+    <View style={[placed(area), styles.area, platformStyles.overlay]}>
       <View style={styles.row}>
         <View style={styles.stack}>
           <Card style={styles.group}>

@@ -8,6 +8,7 @@ const ANNOUNCEMENT_MS = 5000;
 
 export const platformStyles = {
   ownLayer: {willChange: 'transform', contain: 'strict'},
+  overlay: {willChange: 'transform'},
   plainText: {
     ...SHAPING,
     unicodeBidi: 'plaintext',

@@ -2,10 +2,22 @@ import PropTypes from 'prop-types';
 import {memo} from 'react';
 import {View} from 'react-native';
 
-import {placed} from '../canvas/geometry';
+import {
+  compose,
+  intersection,
+  mapRect,
+  placed,
+  rectOf,
+  shifting,
+  snapOut,
+  union,
+} from '../canvas/geometry';
 import {SheetSvg, markElements} from '../device/marks';
 import {platformStyles} from '../device/system';
-import {marksOf} from '../tools';
+import {marksOf, paintedBoundsOf} from '../tools';
+
+// The layer covers its items in steps this large, so that it seldom changes size.
+const STEP = 160;
 
 const Item = memo(({item}) => markElements(marksOf(item)));
 
@@ -13,9 +25,15 @@ Item.propTypes = {item: PropTypes.object.isRequired};
 
 function ItemList({items, area, view}) {
   if (!items.length) return null;
+  const box = mapRect(view, items.map(paintedBoundsOf).reduce(union));
+  const rect = intersection(snapOut(box, STEP), area);
+  if (!rect.width || !rect.height) return null;
   return (
-    <View style={[placed(area), platformStyles.ownLayer]}>
-      <SheetSvg rect={area} view={view}>
+    <View style={[placed(rect), platformStyles.ownLayer]}>
+      <SheetSvg
+        rect={rectOf(rect)}
+        view={compose(shifting(-rect.x, -rect.y), view)}
+      >
         {items.map((item) => (
           <Item key={item.id} item={item} />
         ))}
