@@ -18,6 +18,7 @@ import {isIos} from './phone/platform';
 
 export const platformStyles = {
   ownLayer: {},
+  overlay: {},
   plainText: {includeFontPadding: false, padding: 0, textAlignVertical: 'top'},
 };
 

@@ -51,7 +51,8 @@ function useFrames(live) {
     let skew = 0;
     function show(trail, now) {
       if (!trail || isOver(trail, now)) {
-        timer = clearInterval(timer);
+        clearInterval(timer);
+        timer = null;
         frames.setState(UNLIT);
         return;
       }
