@@ -15,6 +15,7 @@ import {
   paintedBoundsOf,
   toolById,
 } from '../../lib/tools';
+import {touches} from '../../lib/tools/items';
 import {anyPoint, between, callsOf, holds, listOf} from './property';
 
 // The icons need React Native, which these tests run without.
@@ -238,6 +239,29 @@ describe('eraser', () => {
     });
     expect(drag('eraser', sweep, {ink: without(ink, [line])})).toBeUndefined();
     expect(drag('eraser', sweep, {ink})).toEqual({remove: [line]});
+  });
+
+  test('takes just the items that a check of each one would', () => {
+    const anyItem = fc
+      .tuple(
+        fc.constantFrom('pen', 'highlighter', ...SHAPES),
+        listOf(anyPoint, 4, 2),
+      )
+      .map(([id, points]) => drag(id, points)?.add)
+      .filter(Boolean);
+    const anyStep = fc.record({x: between(-60, 60), y: between(-60, 60)});
+    holds(listOf(anyItem, 80), listOf(anyStep, 12), (items, steps) => {
+      const path = [at(0, 0)];
+      for (const {x, y} of steps) {
+        path.push(at(path.at(-1).x + x, path.at(-1).y + y));
+      }
+      const isHit = (item) =>
+        path.some((to, i) => touches(item, {from: path[i - 1] ?? to, to}, 8));
+      const {remove = []} = drag('eraser', path, {ink: inkOf(...items)}) ?? {};
+      expect(items.map((item) => remove.includes(item))).toEqual(
+        items.map(isHit),
+      );
+    });
   });
 
   test.each(['circle', 'rectangle'])('spares a %s when inside it', (id) => {

@@ -10,7 +10,7 @@ import {svgLine, svgTextProps} from './system';
 
 const PATH_DIGITS = 3;
 
-export function pathData(trace) {
+function pathData(trace) {
   const pen = pathRound(PATH_DIGITS);
   trace(pen);
   return pen.toString();

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import {useEffect} from 'react';
+import {useState} from 'react';
 import {useStore} from 'zustand';
 
 import {LiveVeil} from '../device/live';
@@ -12,12 +12,12 @@ const piecesOf = ({veil}) => veil?.pieces;
 export default function Veil({live, stale, area, view}) {
   const isDown = useStore(live, ({veil}) => Boolean(veil));
   const erased = useStore(live, ({veil}) => veil?.erased);
-  const isOver = Boolean(erased) && !erased.some((item) => stale.has(item));
-  useEffect(() => {
-    if (isOver && live.getState().veil?.erased === erased) {
-      live.setState({veil: null});
-    }
-  }, [live, isOver, erased]);
+  // Each viewer's picture catches up in its own time, and only once.
+  const [dropped, setDropped] = useState(null);
+  const isOver = Boolean(erased) && erased === dropped;
+  if (erased && !isOver && !erased.some((item) => stale.has(item))) {
+    setDropped(erased);
+  }
   if (!isDown || isOver) return null;
   return (
     <LiveVeil

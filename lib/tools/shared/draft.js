@@ -24,9 +24,8 @@ export const clearDraft = (live) => live.setState({draft: null});
  * Ends the draft that became `item`. A long one stands in for it until the pen
  * rests, so that lifting does not send the whole stroke to the screen again.
  */
-export function liftDraft(live, item) {
-  const {draft} = live.getState();
-  const lifted = draft?.pieces.length > FEW_PIECES ? {...draft, item} : null;
+export function liftDraft(live, draft, item) {
+  const lifted = draft.pieces.length > FEW_PIECES ? {...draft, item} : null;
   live.setState({draft: null, lifted});
   if (!lifted) return;
   setTimeout(() => {

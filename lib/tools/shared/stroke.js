@@ -33,6 +33,7 @@ export function followStroke(
   let latest = sampler.points[0];
   let pieces = [];
   let straight = false;
+  let draft;
 
   function points() {
     const [first] = sampler.points;
@@ -47,12 +48,14 @@ export function followStroke(
       pieces = [...pieces, strokePiece(all, look, from, from + PIECE)];
     }
     const tail = strokePiece(all, look, from);
-    live.setState({draft: {id, under, opacity: style.opacity, pieces, tail}});
+    draft = {id, under, opacity: style.opacity, pieces, tail};
+    live.setState({draft});
   }
 
   show();
   return {
     points,
+    draft: () => draft,
     move(next) {
       latest = sampleOf(next);
       sampler.add(latest);
@@ -72,7 +75,7 @@ export const keepStroke = (id, {style, live}, stroke) => ({
   move: stroke.move,
   end() {
     const item = newItem(id, style, {points: packPoints(stroke.points())});
-    liftDraft(live, item);
+    liftDraft(live, stroke.draft(), item);
     return {add: item};
   },
   cancel: () => clearDraft(live),

@@ -1,0 +1,26 @@
+import {IDENTITY} from '../../lib/canvas/geometry';
+import {createTiler} from '../../lib/device/phone/tiler';
+
+const AREA = {x: 0, y: 0, width: 390, height: 844};
+
+const pieceAt = (x, y) => ({marks: [], box: {x, y, width: 20, height: 20}});
+const keysOf = (tiles) => tiles.map(({key}) => key);
+
+test('a piece is in every tile that it reaches on screen', () => {
+  const tilesOf = createTiler(AREA, {scale: 2, x: 0, y: 0});
+  expect(keysOf(tilesOf([pieceAt(70, 10), pieceAt(-50, 0)]))).toEqual([
+    '0 0',
+    '160 0',
+  ]);
+});
+
+test('a new piece changes only its own tile, and another list starts afresh', () => {
+  const tilesOf = createTiler(AREA, IDENTITY);
+  const pieces = [pieceAt(10, 10), pieceAt(10, 200)];
+  const before = tilesOf(pieces);
+  const after = tilesOf([...pieces, pieceAt(50, 200)]);
+  expect(after[0]).toBe(before[0]);
+  expect(after[1].pieces).toHaveLength(2);
+  expect(keysOf(tilesOf([pieceAt(200, 10)]))).toEqual(['160 0']);
+  expect(tilesOf(undefined)).toEqual([]);
+});
