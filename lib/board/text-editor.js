@@ -5,7 +5,6 @@ import PropTypes from 'prop-types';
 import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, TextInput, View} from 'react-native';
-import Modal from 'react-native-modal';
 
 import {applyEdit} from '../actions/edit';
 import {setStyle, updateToolkit} from '../actions/toolkit';
@@ -15,6 +14,7 @@ import {TEXT_LENGTH, TEXT_SIZE} from '../canvas/limits';
 import {LINE_HEIGHT, laidOut} from '../canvas/text-layout';
 import Card from '../controls/card';
 import IconButton from '../controls/icon-button';
+import Modal from '../controls/modal';
 import Palette from '../controls/palette';
 import Segmented from '../controls/segmented';
 import Slider from '../controls/slider';

@@ -2,11 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, Text, View} from 'react-native';
-import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Card from './card';
 import IconButton from './icon-button';
+import Modal from './modal';
 import {useTheme} from './theme';
 
 const MARGIN = 12;

@@ -52,6 +52,10 @@ export const LocalStore = {
   remove: (key) => enqueue((store) => store.delete(key), {writes: true}),
 };
 
+// The browser opens the database while the app is still starting. A failure
+// shows again in the first read.
+withStore('readonly', () => {}).catch(() => {});
+
 let claim;
 
 export function claimStorage() {

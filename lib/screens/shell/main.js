@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Dimensions,
@@ -23,7 +23,7 @@ import Recovery from './recovery';
 const styles = StyleSheet.create({fill: {flex: 1}});
 
 // Apart from Main, so that keys do nothing until the saved work is loaded.
-function Ready() {
+const Ready = memo(() => {
   useShortcuts();
   const id = useSelectedId();
   const active = useIsActive(id);
@@ -34,7 +34,7 @@ function Ready() {
       <Navigation />
     </Recovery>
   );
-}
+});
 
 export default function Main() {
   const {t} = useTranslation();
