@@ -11,6 +11,7 @@ import {
   snapOut,
   toScreen,
 } from '../canvas/geometry';
+import {squareAround} from '../canvas/outlines';
 import {areaProps, followingProps} from './live-contract';
 import {SheetSvg, markElements} from './marks';
 import {createTiler} from './phone/tiler';
@@ -85,3 +86,24 @@ export function Follower({source, select, view, style}) {
 }
 
 Follower.propTypes = {...followingProps, style: PropTypes.any};
+
+// A ring so thick that its border covers the area: a plain view, with no raster.
+export function LiveShade({source, select, area, view}) {
+  const hole = useStore(source, (state) => select(state)?.radius);
+  const opacity = useStore(source, (state) => select(state)?.opacity);
+  if (!hole) return null;
+  const shade = Math.ceil(Math.hypot(area.width, area.height));
+  const radius = hole * view.scale + shade;
+  const ring = {
+    ...placed(squareAround({x: 0, y: 0}, radius)),
+    borderRadius: radius,
+    borderWidth: shade,
+    borderColor: `rgba(0, 0, 0, ${opacity})`,
+  };
+  const centerOf = (state) => select(state)?.center;
+  return (
+    <Follower source={source} select={centerOf} view={view} style={ring} />
+  );
+}
+
+LiveShade.propTypes = areaProps;

@@ -8,7 +8,7 @@ import {appending, areaProps, followingProps} from './live-contract';
 import {SheetSvg} from './marks';
 import {platformStyles} from './system';
 import {canvasTiles} from './web/canvas-tiles';
-import {stopAll} from './web/listen';
+import {shadeIn} from './web/shade';
 import {addMark} from './web/svg-marks';
 
 // Layout then starts at this element, not at the page.
@@ -90,17 +90,32 @@ export function LivePieces({opaque, ...props}) {
 
 LivePieces.propTypes = {opaque: PropTypes.bool};
 
-// An <svg> would paint each path again for every later one that comes near it.
-export function LiveVeil({source, select, area, view, opacity}) {
+function Filled({filler, source, select, area, view, opacity}) {
   const element = useRef();
   useLayoutEffect(() => {
-    const tiles = canvasTiles(element.current, {area, view, opacity});
-    return stopAll(follow(source, select, appending(tiles)), tiles.clear);
-  }, [source, select, area, view, opacity]);
-  return <View ref={element} style={placed(area)} />;
+    element.current.replaceChildren();
+    const show = filler(element.current, {area, view, opacity});
+    return follow(source, select, show);
+  }, [filler, source, select, area, view, opacity]);
+  return <View ref={element} style={[placed(area), platformStyles.ownLayer]} />;
 }
 
-LiveVeil.propTypes = {...areaProps, opacity: PropTypes.number.isRequired};
+Filled.propTypes = {
+  ...areaProps,
+  filler: PropTypes.func.isRequired,
+  opacity: PropTypes.number,
+};
+
+const tiler = (parent, where) => appending(canvasTiles(parent, where));
+
+// An <svg> would paint each path again for every later one that comes near it.
+export function LiveVeil(props) {
+  return <Filled {...props} filler={tiler} />;
+}
+
+export function LiveShade(props) {
+  return <Filled {...props} filler={shadeIn} />;
+}
 
 export function Follower({source, select, view, style}) {
   const element = useRef();

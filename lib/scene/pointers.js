@@ -5,8 +5,7 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {placed} from '../canvas/geometry';
-import {squareAround} from '../canvas/outlines';
-import {Follower, LivePieces} from '../device/live';
+import {LivePieces, LiveShade} from '../device/live';
 import {platformStyles} from '../device/system';
 
 const LINGER_MS = 2000;
@@ -47,22 +46,12 @@ export function FadingInk({live, area, view}) {
 
 FadingInk.propTypes = propTypes;
 
-const centerOf = ({spotlight}) => spotlight?.center;
+const spotOf = ({spotlight}) => spotlight;
 
 export function Spotlight({live, area, view}) {
-  const hole = useStore(live, ({spotlight}) => spotlight?.radius);
-  const opacity = useStore(live, ({spotlight}) => spotlight?.opacity);
-  if (!hole) return null;
-  // A ring so thick that its border covers the screen: plain views, no raster.
-  const shade = Math.ceil(Math.hypot(area.width, area.height));
-  const radius = hole * view.scale + shade;
-  const ring = {
-    ...placed(squareAround({x: 0, y: 0}, radius)),
-    borderRadius: radius,
-    borderWidth: shade,
-    borderColor: `rgba(0, 0, 0, ${opacity})`,
-  };
-  return <Follower source={live} select={centerOf} view={view} style={ring} />;
+  const isOn = useStore(live, ({spotlight}) => Boolean(spotlight));
+  if (!isOn) return null;
+  return <LiveShade source={live} select={spotOf} area={area} view={view} />;
 }
 
 Spotlight.propTypes = propTypes;
