@@ -28,12 +28,12 @@ import {
   settingsFor,
   slideOf,
   styleOf,
+  toolkitIn,
   useAppState,
   useCanvas,
   useConnectedDisplays,
   useDisplayName,
   useSettings,
-  useToolkit,
 } from '../state/selectors';
 import {toolById} from '../tools';
 
@@ -68,7 +68,10 @@ export default function Buttons({
   const {t} = useTranslation();
   const words = [styles.words, {color: useTheme().text}];
   const canvas = useCanvas(displayId);
-  const toolkit = useToolkit(displayId);
+  const tool = useAppState((state) => toolkitIn(state, displayId).tool);
+  const color = useAppState(
+    (state) => styleOf(toolkitIn(state, displayId)).color,
+  );
   const {temporary} = settingsFor(useSettings(), displayId);
   const zoomed = useAppState(
     ({sessions}) =>
@@ -155,9 +158,9 @@ export default function Buttons({
         )}
         {onToolkit && (
           <Card style={styles.toolkit}>
-            {button(toolById(toolkit.tool).icon, 'openToolkit', onToolkit, {
+            {button(toolById(tool).icon, 'openToolkit', onToolkit, {
               size: 56,
-              tint: styleOf(toolkit).color,
+              tint: color,
             })}
           </Card>
         )}

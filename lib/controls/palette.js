@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,7 +10,7 @@ const styles = StyleSheet.create({
   palette: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1},
 });
 
-export default function Palette({value, onChange}) {
+function Palette({value, onChange}) {
   const {t} = useTranslation();
   return (
     <View role="group" aria-label={t('toolkit.colors')} style={styles.palette}>
@@ -29,3 +30,5 @@ Palette.propTypes = {
   value: PropTypes.string,
   onChange: PropTypes.func.isRequired,
 };
+
+export default memo(Palette);

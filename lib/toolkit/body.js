@@ -1,6 +1,6 @@
 import PaletteIcon from 'lucide-react-native/icons/palette';
 import PropTypes from 'prop-types';
-import {memo, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -31,7 +31,10 @@ function Body({displayId}) {
   const {color, size, opacity} = styleOf(toolkit);
   const ink = {color, size, opacity: Math.min(opacity, tool.opacityCap)};
   const custom = !colorName(color);
-  const setColor = (next) => setStyle(displayId, {color: next});
+  const setColor = useCallback(
+    (next) => setStyle(displayId, {color: next}),
+    [displayId],
+  );
   const rule = <View style={[styles.rule, {backgroundColor: theme.line}]} />;
 
   if (mixing) {
