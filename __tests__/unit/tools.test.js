@@ -15,7 +15,7 @@ import {
   paintedBoundsOf,
   toolById,
 } from '../../lib/tools';
-import {touches} from '../../lib/tools/items';
+import {hitTestOf} from '../../lib/tools/items';
 import {anyPoint, between, callsOf, holds, listOf} from './property';
 
 // The icons need React Native, which these tests run without.
@@ -256,12 +256,33 @@ describe('eraser', () => {
         path.push(at(path.at(-1).x + x, path.at(-1).y + y));
       }
       const isHit = (item) =>
-        path.some((to, i) => touches(item, {from: path[i - 1] ?? to, to}, 8));
+        path.some((to, i) => hitTestOf(item)({from: path[i - 1] ?? to, to}, 8));
       const {remove = []} = drag('eraser', path, {ink: inkOf(...items)}) ?? {};
       expect(items.map((item) => remove.includes(item))).toEqual(
         items.map(isHit),
       );
     });
+  });
+
+  test('veils the top of a pile at once, and the rest in turns', () => {
+    jest.useFakeTimers();
+    const pile = Array.from({length: 40}, (_, i) => ({...line, size: i + 1}));
+    const gesture = start('eraser', sweep, {ink: inkOf(...pile)});
+    const veiled = () =>
+      gesture.shown().veil.pieces.map(({marks}) => marks[0].width);
+    expect(veiled()).toEqual([35, 36, 37, 38, 39, 40]);
+    jest.advanceTimersByTime(150);
+    expect(new Set(veiled()).size).toBe(40);
+
+    const [lifted, cancelled] = [0, 1].map(() =>
+      start('eraser', sweep, {ink: inkOf(...pile)}),
+    );
+    expect(lifted.end()).toEqual({remove: pile});
+    cancelled.cancel();
+    jest.runAllTimers();
+    expect(lifted.shown().veil.erased).toEqual(pile);
+    expect(cancelled.shown().veil).toBeNull();
+    jest.useRealTimers();
   });
 
   test.each(['circle', 'rectangle'])('spares a %s when inside it', (id) => {

@@ -79,6 +79,67 @@ test('waking brings back sharp ink, less what an undo has just taken', async () 
   await app.looksAsAtFirst();
 });
 
+test('a large erase is undone and redone pixel for pixel', async () => {
+  const app = await startWithMany();
+  await app.key('E');
+  await app.drag([at(10, 200), at(380, 200), at(380, 300), at(10, 300)]);
+  // The two pictures, once the veil's tiles have gone.
+  await app.page.locator('canvas').nth(2).waitFor({state: 'detached'});
+  const erased = await onScreen(app, (image) => {
+    const swept = {x: 10, y: 295, width: 370, height: 10};
+    expect(count(swept, (x, y) => !near(image.at(x, y), WHITE, 0))).toBe(0);
+  });
+  for (let turn = 0; turn < 2; turn++) {
+    await app.key('Control+Z');
+    await app.looksAsAtFirst();
+    await app.key('Control+Shift+Z');
+    await onScreen(app, (image) =>
+      expect(differences(image, erased, 2)).toBe(0),
+    );
+  }
+});
+
+test('a 3,000-point stroke writes only its tail, and leaves old ink alone', async () => {
+  const items = Array.from({length: 2000}, (_, i) => MANY[i % MANY.length]);
+  const app = await start({before: seeded(items)});
+  const lap = Array.from({length: 96}, (_, i) => {
+    const angle = (i * Math.PI) / 48;
+    return at(240 + 120 * Math.cos(angle), 400 + 120 * Math.sin(angle));
+  });
+  await app.page.evaluate(`{
+    const old = [...document.querySelectorAll('path, canvas')];
+    window.seen = {data: 0, rebuilt: 0};
+    new MutationObserver((changes) => {
+      for (const {target, attributeName} of changes) {
+        if (attributeName === 'd') seen.data += target.getAttribute('d').length;
+        seen.rebuilt += old.includes(target);
+      }
+      seen.rebuilt += old.filter((node) => !node.isConnected).length;
+    }).observe(document, {subtree: true, childList: true, attributes: true});
+    const {postMessage} = Worker.prototype;
+    Worker.prototype.postMessage = function (...job) {
+      seen.rebuilt++;
+      postMessage.apply(this, job);
+    };
+  }`);
+  async function dataOfLap() {
+    await app.frames();
+    await app.page.evaluate('seen.data = 0');
+    for (const point of lap) await app.touch('touchMove', point);
+    await app.frames();
+    return app.page.evaluate('seen.data');
+  }
+  await app.touch('touchStart', lap.at(-1));
+  const early = await dataOfLap();
+  for (let laps = 0; laps < 30; laps++) {
+    await Promise.all(lap.map((point) => app.touch('touchMove', point)));
+  }
+  expect(await app.page.locator('g > path').count()).toBeGreaterThan(180);
+  expect(early).toBeGreaterThan(0);
+  expect(await dataOfLap()).toBeLessThan(1.2 * early);
+  expect(await app.page.evaluate('seen.rebuilt')).toBe(0);
+});
+
 test('what the eraser has hit pales at once, and nothing else does', async () => {
   const app = await start();
   await app.key('1');

@@ -23,10 +23,10 @@ export function outlineNear(trace, {from, to}, reach) {
   // A curve lies inside the box of its control points.
   const ruledOut = (x1, y1, x2, y2, x, y) =>
     near ||
-    Math.max(atX, x1, x2, x) < left ||
-    Math.min(atX, x1, x2, x) > right ||
-    Math.max(atY, y1, y2, y) < top ||
-    Math.min(atY, y1, y2, y) > bottom;
+    (x < left && atX < left && x1 < left && x2 < left) ||
+    (x > right && atX > right && x1 > right && x2 > right) ||
+    (y < top && atY < top && y1 < top && y2 < top) ||
+    (y > bottom && atY > bottom && y1 > bottom && y2 > bottom);
 
   function lineTo(x, y) {
     near ||=
@@ -77,3 +77,7 @@ export function outlineNear(trace, {from, to}, reach) {
   });
   return near;
 }
+
+/** The hit test of a line of `width` along `trace`. */
+export const lineHitTest = (trace, width) => (sweep, reach) =>
+  outlineNear(trace, sweep, reach + width / 2);

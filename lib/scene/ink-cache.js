@@ -1,6 +1,7 @@
 // Keeps old ink painted as two pictures, highlighter and the rest, and repaints
 // only where it changed. Painting is asynchronous; `current` is always whole.
 import {
+  encloses,
   grow,
   intersection,
   invert,
@@ -10,13 +11,22 @@ import {
   snapOut,
   union,
 } from '../canvas/geometry';
-import {difference, splitLast} from '../canvas/list';
+import {difference, itemsOf, splitLast} from '../canvas/list';
 import {paint} from '../device/painter';
-import {isUnder, itemsWithin, marksOf, paintedBoundsOf} from '../tools';
+import {
+  boundsOfInk,
+  isUnder,
+  marksOf,
+  paintedBoundsOf,
+  placesWithin,
+} from '../tools';
 import {hold} from './holding';
 
 // The newest items stay vectors, so that undoing them repaints nothing.
 export const RECENT = 12;
+
+// The pictures from before an erase of this many items are kept for its undo.
+const LARGE_ERASE = 50;
 
 export const LAYERS = [isUnder, (item) => !isUnder(item)];
 
@@ -37,6 +47,15 @@ export function reusable(ink, grid) {
   return null;
 }
 
+const itemsWithin = (ink, rect) =>
+  placesWithin(ink, rect).map(({item}) => item);
+
+// Usually all of it is in view, and then no item needs measuring.
+const itemsInView = (ink, rect) =>
+  ink.length && encloses(rect, boundsOfInk(ink))
+    ? itemsOf(ink)
+    : itemsWithin(ink, rect);
+
 /** Paints one layer of `ink`, over the `picture` that `change` starts from. */
 async function paintLayer(
   {ink, grid, inLayer, picture, change, isShown},
@@ -44,33 +63,37 @@ async function paintLayer(
 ) {
   const {width, height, view} = grid;
   const base = (hole) => (picture ? [{picture, hole}] : []);
-  const within = (rect) =>
-    itemsWithin(ink, mapRect(invert(view), rect)).filter(inLayer);
+  const find = (search, rect) =>
+    search(ink, mapRect(invert(view), rect)).filter(inLayer);
   function run(items, clip) {
     if (!items.length && !clip && (isShown || !picture)) return picture ?? null;
     const layers = [...base(clip), {items, marksOf, view, clip}];
     return paint({width, height, layers}, signal);
   }
-  if (!change) return run(within(rectOf(grid)));
+  if (!change) return run(find(itemsInView, rectOf(grid)));
   const changed = [...change.added, ...change.removed].filter(inLayer);
   if (!changed.length || onlyGrew(change)) return run(changed);
   const dirty = mapRect(view, changed.map(paintedBoundsOf).reduce(union));
   const clip = intersection(snapOut(grow(dirty, 2), 1), rectOf(grid));
-  return clip.width && clip.height ? run(within(grow(clip, 2)), clip) : run([]);
+  return clip.width && clip.height
+    ? run(find(itemsWithin, grow(clip, 2)), clip)
+    : run([]);
 }
 
 export function createInkCache({sheetId, shelf, onChange, onFailure}) {
   const cache = {current: null};
   let wanted = null;
   let running = null;
+  let unerased = null;
   let letGo = () => {};
 
-  function show(next) {
+  function show(next, erased = []) {
     const {current} = cache;
     if (next && !next.isReduced) shelf.drop(sheetId);
     else if (current && !current.isReduced) shelf.put(sheetId, current);
+    unerased = erased.length >= LARGE_ERASE ? current : null;
     const release = letGo;
-    letGo = hold(next?.pictures ?? []);
+    letGo = hold([next, unerased].flatMap((one) => one?.pictures ?? []));
     cache.current = next;
     onChange(next);
     release();
@@ -80,12 +103,15 @@ export function createInkCache({sheetId, shelf, onChange, onFailure}) {
     const {ink, grid, fullGrid, limit} = wanted;
     const recent = Math.min(limit, RECENT);
     const job = {grid, isReduced: grid !== fullGrid};
-    const isShown = Boolean(cache.current) && sameGrid(cache.current, grid);
-    const base = isShown
-      ? cache.current
-      : [cache.current, shelf.get(sheetId)].find(
-          (one) => one && sameGrid(one, fullGrid),
-        );
+    const {current} = cache;
+    const fits = (one, wish) => one && sameGrid(one, wish);
+    const base =
+      (fits(unerased, grid) &&
+        onlyGrew(difference(unerased.ink, ink)) &&
+        unerased) ||
+      (fits(current, grid) && current) ||
+      [current, shelf.get(sheetId)].find((one) => fits(one, fullGrid));
+    const isShown = base === current && fits(current, grid);
     if (!base) return {...job, ink: splitLast(ink, recent)[0]};
     const change = difference(base.ink, ink);
     if (isShown && onlyGrew(change) && change.added.length <= limit)
@@ -119,7 +145,8 @@ export function createInkCache({sheetId, shelf, onChange, onFailure}) {
     const failure = results.find(({status}) => status === 'rejected');
     running = null;
     if (!stop.signal.aborted && !failure) {
-      show({...job.grid, ink: job.ink, isReduced: job.isReduced, pictures});
+      const {grid, ink, isReduced, change} = job;
+      show({...grid, ink, isReduced, pictures}, change?.removed);
     }
     discard();
     release();

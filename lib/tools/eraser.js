@@ -3,46 +3,73 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import {PALETTE} from '../canvas/colors';
 import {boundsOf, encloses, grow, overlaps} from '../canvas/geometry';
 import {SIZE} from '../canvas/limits';
-import {itemsWithin} from './ink-index';
-import {marksOf, paintedBoundsOf, touches} from './items';
+import {placesWithin} from './ink-index';
+import {hitTestOf, marksOf} from './items';
 
 // The ink is searched this many points ahead, which serves for many moves.
 const LOOK_AHEAD = 40;
 
-// Ink is repainted once, on lifting. Until then a veil shows what will go.
+// In a pile of ink a move veils the top few items, and the rest follow in turns.
+const VEIL = {items: 6, everyMs: 25};
+
+/** Ink is repainted once, on lifting. Until then a veil shows what will go. */
+function createVeil(live, color) {
+  const waiting = [];
+  let pieces = [];
+  let timer;
+
+  const over = ({item, box}) => ({
+    marks: marksOf(item).map((mark) => ({...mark, color, opacity: 1})),
+    box,
+  });
+
+  function spread() {
+    clearTimeout(timer);
+    pieces = pieces.concat(waiting.splice(-VEIL.items).map(over));
+    live.setState({veil: {pieces}});
+    if (waiting.length) timer = setTimeout(spread, VEIL.everyMs);
+  }
+
+  return {
+    cover(hits) {
+      for (const hit of hits) waiting.push(hit);
+      spread();
+    },
+    /** The scene drops the veil once it no longer shows the `erased` items. */
+    finish(erased) {
+      clearTimeout(timer);
+      live.setState({veil: erased ? {pieces, erased} : null});
+    },
+  };
+}
+
 function begin({point, style, unit, ink, live, veil: color}) {
   const reach = style.size / 2;
+  const veil = createVeil(live, color);
   const doomed = new Set();
   let at = point;
-  let pieces = [];
   let searched = null;
   let near;
 
   function lookAround(swept) {
     searched = grow(swept, LOOK_AHEAD * unit);
-    near = itemsWithin(ink, searched)
-      .filter((item) => !doomed.has(item))
-      .map((item) => ({item, box: paintedBoundsOf(item)}));
+    near = placesWithin(ink, searched).filter(({item}) => !doomed.has(item));
   }
-
-  const veilOver = ({item, box}) => ({
-    marks: marksOf(item).map((mark) => ({...mark, color, opacity: 1})),
-    box,
-  });
 
   function move(to) {
     const sweep = {from: at, to};
     const swept = grow(boundsOf([at, to]), reach);
     at = to;
     if (!searched || !encloses(searched, swept)) lookAround(swept);
-    const hits = near.filter(
-      ({item, box}) => overlaps(box, swept) && touches(item, sweep, reach),
-    );
-    if (!hits.length) return;
+    const hits = [];
+    for (const place of near) {
+      if (overlaps(place.box, swept) && !doomed.has(place.item)) {
+        place.touches ??= hitTestOf(place.item);
+        if (place.touches(sweep, reach)) hits.push(place);
+      }
+    }
     for (const {item} of hits) doomed.add(item);
-    near = near.filter(({item}) => !doomed.has(item));
-    pieces = pieces.concat(hits.map(veilOver));
-    live.setState({veil: {pieces}});
+    if (hits.length) veil.cover(hits);
   }
 
   move(point);
@@ -51,11 +78,10 @@ function begin({point, style, unit, ink, live, veil: color}) {
     end() {
       if (!doomed.size) return undefined;
       const items = [...doomed];
-      // The scene drops the veil once it no longer shows these items.
-      live.setState({veil: {pieces, erased: items}});
+      veil.finish(items);
       return {remove: items};
     },
-    cancel: () => live.setState({veil: null}),
+    cancel: () => veil.finish(),
   };
 }
 

@@ -1,6 +1,6 @@
 // A tool is {id, icon, key, defaults, sizeRange, opacityCap, layer, holdsStill?,
 // begin}. One that leaves items adds fields, marks, bounds, paintedBounds and
-// touches.
+// hitTest.
 //
 // begin({point, style, unit, ink, live, trailMs, veil, visible}) starts a
 // gesture, {move, constrain?, end, cancel}. Lengths are in sheet units, `unit`
@@ -13,7 +13,7 @@ import {laser} from './laser';
 import {pen} from './pen';
 import {spotlight} from './spotlight';
 
-export {boundsOfInk, itemsWithin} from './ink-index';
+export {boundsOfInk, placesWithin} from './ink-index';
 export {boundsOf, isUnder, itemSchema, marksOf, paintedBoundsOf} from './items';
 
 export const TOOLS = [...ITEM_TOOLS, laser, fading, spotlight, eraser];

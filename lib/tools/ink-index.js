@@ -26,20 +26,24 @@ const paintedSides = perChunk((items) => {
 export const boundsOfInk = (ink) =>
   ink.length ? ink.map(chunkBounds).reduce(union) : null;
 
-/** The items that may paint within a rectangle, in order. */
-export function itemsWithin(ink, {x, y, width, height}) {
-  const [right, bottom] = [x + width, y + height];
+/** The items that may paint within a rectangle, in order, as {item, box}. */
+export function placesWithin(ink, rect) {
+  const {x: left, y: top} = rect;
+  const [right, bottom] = [left + rect.width, top + rect.height];
   const found = [];
   for (const chunk of ink) {
     const sides = paintedSides(chunk);
     for (let at = 0, end = sides.length; at < end; at += 4) {
       if (
         sides[at] <= right &&
-        sides[at + 2] >= x &&
+        sides[at + 2] >= left &&
         sides[at + 1] <= bottom &&
-        sides[at + 3] >= y
+        sides[at + 3] >= top
       ) {
-        found.push(chunk.items[at / 4]);
+        const x = sides[at];
+        const y = sides[at + 1];
+        const box = {x, y, width: sides[at + 2] - x, height: sides[at + 3] - y};
+        found.push({item: chunk.items[at / 4], box});
       }
     }
   }

@@ -38,9 +38,8 @@ export const paintedBoundsOf = (item) =>
 
 export const isUnder = (item) => tools.get(item.tool).layer === 'under';
 
-/** Whether an item comes within `reach` of the sweep `{from, to}`. */
-export const touches = (item, sweep, reach) =>
-  tools.get(item.tool).touches(item, sweep, reach);
+/** Gives a test of whether an item comes within `reach` of a sweep {from, to}. */
+export const hitTestOf = (item) => tools.get(item.tool).hitTest(item);
 
 export const itemSchema = v.lazy(
   (item) => schemas.get(item?.tool) ?? v.never(),

@@ -1,7 +1,7 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 
 import {PALETTE, legibleOn} from '../canvas/colors';
-import {outlineNear} from '../canvas/hit';
+import {lineHitTest} from '../canvas/hit';
 import {TEXT_SIZE} from '../canvas/limits';
 import {itemsOf} from '../canvas/list';
 import {disc, polyline, squareAround} from '../canvas/outlines';
@@ -66,6 +66,5 @@ export const step = {
   marks,
   bounds,
   paintedBounds: bounds,
-  touches: ({center, size}, sweep, reach) =>
-    outlineNear(polyline([center, center]), sweep, reach + size / 2),
+  hitTest: ({center, size}) => lineHitTest(polyline([center, center]), size),
 };

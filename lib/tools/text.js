@@ -125,7 +125,7 @@ export const text = {
   marks,
   bounds,
   paintedBounds,
-  touches: (item, sweep, reach) =>
+  hitTest: (item) => (sweep, reach) =>
     encloses(bounds(item), sweep.to) ||
     outlineNear(box(bounds(item)), sweep, reach),
 };

@@ -11,6 +11,7 @@ import {
   paths,
   pictures,
   scribble,
+  tap,
 } from './app';
 
 // Counts what React renders and the area of each <Svg> rendered; nothing is timed.
@@ -159,6 +160,24 @@ test('waking a canvas of 20,000 items paints none of them again', async () => {
     12, 0,
   ]);
   expect(pictures()).toHaveLength(1);
+});
+
+test('in a pile of ink an eraser move draws few paths, and its undo paints none', async () => {
+  await openWith(20_000);
+  await tap('Open toolkit', 'Eraser');
+  const finger = fingerOn();
+  finger.down({x: 0, y: 0});
+  expect(costOf(() => finger.move({x: 390, y: 500})).paths).toBeLessThan(25);
+  finger.up();
+  phone.captures.length = 0;
+  await wait(5000);
+  const painted = () =>
+    phone.captures.splice(0).flatMap((capture) => capture.paths).length;
+  expect(painted()).toBeGreaterThan(2000);
+  await tap('Undo');
+  await wait(500);
+  expect(phone.captures).toHaveLength(1);
+  expect(painted()).toBe(0);
 });
 
 test('20,000 items take few native views, and the pen still draws', async () => {

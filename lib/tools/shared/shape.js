@@ -1,6 +1,6 @@
 import {PALETTE} from '../../canvas/colors';
 import {boundsOf, distance, grow} from '../../canvas/geometry';
-import {outlineNear} from '../../canvas/hit';
+import {lineHitTest} from '../../canvas/hit';
 import {SIZE} from '../../canvas/limits';
 import * as schemas from '../../canvas/schemas';
 import {clearDraft, showItem} from './draft';
@@ -94,8 +94,7 @@ export function shapeTool(shape) {
     bounds: dragBox,
     paintedBounds: (item) =>
       grow(corners ? boundsOf(corners(item)) : dragBox(item), item.size / 2),
-    touches: (item, sweep, reach) =>
-      outlineNear(outline(item), sweep, reach + item.size / 2),
+    hitTest: (item) => lineHitTest(outline(item), item.size),
   };
   return tool;
 }

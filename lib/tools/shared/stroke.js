@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import {createSampler, curveThrough} from '../../canvas/curve';
 import {distance, grow} from '../../canvas/geometry';
-import {outlineNear} from '../../canvas/hit';
+import {lineHitTest} from '../../canvas/hit';
 import {newId} from '../../canvas/ids';
 import {
   isPacked,
@@ -89,10 +89,6 @@ export const strokeItems = (cap) => ({
   ],
   bounds: (item) => packedBounds(item.points),
   paintedBounds: (item) => grow(packedBounds(item.points), WIDEST * item.size),
-  touches: (item, sweep, reach) =>
-    outlineNear(
-      curveThrough(unpackPoints(item.points)),
-      sweep,
-      reach + item.size / 2,
-    ),
+  hitTest: ({points, size}) =>
+    lineHitTest(curveThrough(unpackPoints(points)), size),
 });
