@@ -32,16 +32,15 @@ export const LAYERS = [isUnder, (item) => !isUnder(item)];
 
 const caches = new Set();
 
-const sameGrid = (a, b) =>
-  a.width === b.width && a.height === b.height && sameView(a.view, b.view);
+const fits = (one, {width, height, view}) =>
+  one?.width === width && one.height === height && sameView(one.view, view);
 
 const onlyGrew = ({removed, appended}) => appended && !removed.length;
 
 /** Pictures on screen that an export of `ink` can start from, if any. */
 export function reusable(ink, grid) {
   for (const {current} of caches) {
-    const change =
-      current && sameGrid(current, grid) && difference(current.ink, ink);
+    const change = fits(current, grid) && difference(current.ink, ink);
     if (change && onlyGrew(change)) return {...current, added: change.added};
   }
   return null;
@@ -99,19 +98,22 @@ export function createInkCache({sheetId, shelf, onChange, onFailure}) {
     release();
   }
 
+  /** The pictures from which the least has to be painted, if there are any. */
+  function baseFor({ink, grid, fullGrid}) {
+    const {current} = cache;
+    if (fits(unerased, grid) && onlyGrew(difference(unerased.ink, ink))) {
+      return unerased;
+    }
+    if (fits(current, grid)) return current;
+    return [current, shelf.get(sheetId)].find((one) => fits(one, fullGrid));
+  }
+
   function plan() {
     const {ink, grid, fullGrid, limit} = wanted;
     const recent = Math.min(limit, RECENT);
     const job = {grid, isReduced: grid !== fullGrid};
-    const {current} = cache;
-    const fits = (one, wish) => one && sameGrid(one, wish);
-    const base =
-      (fits(unerased, grid) &&
-        onlyGrew(difference(unerased.ink, ink)) &&
-        unerased) ||
-      (fits(current, grid) && current) ||
-      [current, shelf.get(sheetId)].find((one) => fits(one, fullGrid));
-    const isShown = base === current && fits(current, grid);
+    const base = baseFor(wanted);
+    const isShown = base === cache.current && fits(base, grid);
     if (!base) return {...job, ink: splitLast(ink, recent)[0]};
     const change = difference(base.ink, ink);
     if (isShown && onlyGrew(change) && change.added.length <= limit)
@@ -161,7 +163,7 @@ export function createInkCache({sheetId, shelf, onChange, onFailure}) {
      */
     want(next) {
       wanted = next;
-      if (running && !(next && sameGrid(running.grid, next.grid))) {
+      if (running && !(next && fits(running.grid, next.grid))) {
         running.stop.abort();
       }
       if (next) {
