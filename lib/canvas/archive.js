@@ -12,6 +12,8 @@ const OUTDATED = {};
 // Chunks read or written in one turn, which is about 10 ms of work.
 const SLICE = 16;
 
+const isWhole = (chunk) => chunk.items;
+
 /** What one or more reads found. Nothing changes until it is adopted. */
 export const newFindings = () => ({records: [], damaged: []});
 
@@ -39,8 +41,11 @@ export function createArchive(store) {
     return data;
   }
 
-  /** Reads a list. A damaged chunk costs its own items and no others. */
-  async function readList(listId, itemSchema, findings) {
+  /**
+   * Reads a list, and gives `onSlice` each part as it comes. A damaged chunk
+   * costs its own items and no others.
+   */
+  async function readList(listId, itemSchema, findings, onSlice) {
     const key = KEYS.list(listId);
     const ids = await readData(key, schemas.chunkIds, findings);
     if (!ids) return EMPTY;
@@ -52,11 +57,11 @@ export function createArchive(store) {
     const unread = [...new Set(ids)];
     const chunks = [];
     while (unread.length) {
-      chunks.push(
-        ...(await Promise.all(unread.splice(0, SLICE).map(readChunk))),
-      );
+      const slice = await Promise.all(unread.splice(0, SLICE).map(readChunk));
+      chunks.push(...slice);
+      onSlice?.(slice.filter(isWhole));
     }
-    const list = chunks.filter((chunk) => chunk.items);
+    const list = chunks.filter(isWhole);
     findings.records.push(...listRecords(listId, list));
     if (list.length < ids.length) {
       findings.damaged.push([key, encode(key, chunks)]);

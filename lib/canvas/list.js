@@ -8,7 +8,8 @@ export const EMPTY = [];
 
 const chunkOf = (items) => ({id: newId(), items});
 
-export const itemsOf = (list) => list.flatMap((chunk) => chunk.items);
+// `concat` copies whole arrays, where `flatMap` goes item by item.
+export const itemsOf = (list) => [].concat(...list.map((chunk) => chunk.items));
 
 export const lengthOf = (list) =>
   list.reduce((sum, chunk) => sum + chunk.items.length, 0);
@@ -70,11 +71,12 @@ function itemsOnlyIn(list, other) {
 export function difference(before, after) {
   const [old, fresh] = [itemsOnlyIn(before, after), itemsOnlyIn(after, before)];
   if (!before.length) return {added: fresh, removed: [], appended: true};
-  const [had, has] = [new Set(old), new Set(fresh)];
-  const added = fresh.filter((item) => !had.has(item));
+  const unmatched = new Set(fresh);
+  const removed = old.filter((item) => !unmatched.delete(item));
+  const added = [...unmatched];
   return {
     added,
-    removed: old.filter((item) => !has.has(item)),
+    removed,
     appended: splitLast(after, added.length)[1][0] === added[0],
   };
 }

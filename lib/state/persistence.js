@@ -8,7 +8,7 @@ import * as schemas from '../canvas/schemas';
 import {shared} from '../device/displays';
 import {removeFile} from '../device/files';
 import {LocalStore} from '../device/local-store';
-import {itemSchema} from '../tools';
+import {boundsOfInk, itemSchema} from '../tools';
 import {setStatus, store, update} from './store';
 
 const SAVE_AFTER_MS = 1000;
@@ -129,8 +129,9 @@ function createPersistence() {
     async loadSheet(id) {
       if (store.getState().sheets[id]) return;
       const findings = newFindings();
+      // Measured a slice at a time, so that fitting the view is no long task.
       const ink = loaded
-        ? await archive.readList(id, itemSchema, findings)
+        ? await archive.readList(id, itemSchema, findings, boundsOfInk)
         : undefined;
       if (store.getState().sheets[id]) return;
       adopt(findings);

@@ -29,7 +29,7 @@ function send(worker, method, job) {
 async function record({items, marksOf, view, clip}, signal) {
   const recorder = createRecorder(view);
   for (let i = 0; i < items.length; i++) {
-    if (i && i % ITEMS_PER_TURN === 0) {
+    if (items.length > ITEMS_PER_TURN && i % ITEMS_PER_TURN === 0) {
       await nextTurn();
       signal?.throwIfAborted();
     }
