@@ -52,9 +52,9 @@ export const LocalStore = {
   remove: (key) => enqueue((store) => store.delete(key), {writes: true}),
 };
 
-// The browser opens the database while the app is still starting. A failure
-// shows again in the first read.
-withStore('readonly', () => {}).catch(() => {});
+// Any read has the browser open the database while the app is still starting. A
+// failure shows again in the next one.
+LocalStore.get('').catch(() => {});
 
 let claim;
 
