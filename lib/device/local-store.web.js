@@ -52,10 +52,6 @@ export const LocalStore = {
   remove: (key) => enqueue((store) => store.delete(key), {writes: true}),
 };
 
-// Any read has the browser open the database while the app is still starting. A
-// failure shows again in the next one.
-LocalStore.get('').catch(() => {});
-
 let claim;
 
 export function claimStorage() {
