@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import {PALETTE} from '../canvas/colors';
 import {distance, encloses, grow} from '../canvas/geometry';
-import {outlineNear} from '../canvas/hit';
+import {lineHitTest} from '../canvas/hit';
 import {TEXT_SIZE} from '../canvas/limits';
 import {itemsOf} from '../canvas/list';
 import {box} from '../canvas/outlines';
@@ -125,7 +125,10 @@ export const text = {
   marks,
   bounds,
   paintedBounds,
-  hitTest: (item) => (sweep, reach) =>
-    encloses(bounds(item), sweep.to) ||
-    outlineNear(box(bounds(item)), sweep, reach),
+  hitTest(item) {
+    const rect = bounds(item);
+    const nearsEdge = lineHitTest(box(rect), 0);
+    return (sweep, reach) =>
+      encloses(rect, sweep.to) || nearsEdge(sweep, reach);
+  },
 };
