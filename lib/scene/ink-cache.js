@@ -1,7 +1,6 @@
 // Keeps old ink painted as two pictures, highlighter and the rest, and repaints
 // only where it changed. Painting is asynchronous; `current` is always whole.
 import {
-  encloses,
   grow,
   intersection,
   invert,
@@ -11,14 +10,14 @@ import {
   snapOut,
   union,
 } from '../canvas/geometry';
-import {difference, itemsOf, splitLast} from '../canvas/list';
+import {difference, splitLast} from '../canvas/list';
 import {paint} from '../device/painter';
 import {
-  boundsOfInk,
   isUnder,
+  itemsInView,
+  itemsWithin,
   marksOf,
   paintedBoundsOf,
-  placesWithin,
 } from '../tools';
 import {hold} from './holding';
 
@@ -45,15 +44,6 @@ export function reusable(ink, grid) {
   }
   return null;
 }
-
-const itemsWithin = (ink, rect) =>
-  placesWithin(ink, rect).map(({item}) => item);
-
-// Usually all of it is in view, and then no item needs measuring.
-const itemsInView = (ink, rect) =>
-  ink.length && encloses(rect, boundsOfInk(ink))
-    ? itemsOf(ink)
-    : itemsWithin(ink, rect);
 
 /** Paints one layer of `ink`, over the `picture` that `change` starts from. */
 async function paintLayer(

@@ -13,7 +13,7 @@ import {laser} from './laser';
 import {pen} from './pen';
 import {spotlight} from './spotlight';
 
-export {boundsOfInk, placesWithin} from './ink-index';
+export {boundsOfInk, itemsInView, itemsWithin} from './ink-index';
 export {boundsOf, isUnder, itemSchema, marksOf, paintedBoundsOf} from './items';
 
 export const TOOLS = [...ITEM_TOOLS, laser, fading, spotlight, eraser];

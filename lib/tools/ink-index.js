@@ -1,5 +1,6 @@
 // Finds items by place. Boxes are kept for each chunk, so they follow an edit.
-import {union} from '../canvas/geometry';
+import {encloses, union} from '../canvas/geometry';
+import {itemsOf} from '../canvas/list';
 import {boundsOf, paintedBoundsOf} from './items';
 
 function perChunk(workOut) {
@@ -49,3 +50,12 @@ export function placesWithin(ink, rect) {
   }
   return found;
 }
+
+export const itemsWithin = (ink, rect) =>
+  placesWithin(ink, rect).map(({item}) => item);
+
+// Usually all of it is in view, and then no item needs measuring.
+export const itemsInView = (ink, rect) =>
+  ink.length && encloses(rect, boundsOfInk(ink))
+    ? itemsOf(ink)
+    : itemsWithin(ink, rect);
